@@ -1,0 +1,70 @@
+import { Kysely, PostgresDialect, type RawBuilder, type Transaction as KyselyTransaction } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+export interface Connection {
+  db: Database;
+  pool: pg.Pool;
+}
+
+const POOL_SIZE = 12;
+const CONNECT_TIMEOUT_MS = 10_000;
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 5;
+
+// The query on a dropped connection rejects by itself, but an 'error' event with no listener ends the process.
+const ignoreConnectionError = () => undefined;
+
+export function createConnection(databaseUrl: string): Connection {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Idle connections stay open because they hold the prepared statements.
+    idleTimeoutMillis: 0,
+    // JIT compilation takes longer than any of these queries runs.
+    options: '-c jit=off',
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
+}
+
+/** Runs `callback` in a transaction and retries on deadlock, so `callback` must have no outside effects. */
+export async function runTransaction<Result>(
+  db: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await db.transaction().execute(callback);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
+}
+
+const statementNames = new Map<string, string>();
+
+/**
+ * Runs a read as a named prepared statement, which skips parsing and planning. Every distinct SQL text
+ * stays prepared on every connection, so pass lists as one array parameter.
+ */
+export async function queryPrepared<ResultRow extends object>(
+  { db, pool }: Connection,
+  query: RawBuilder<ResultRow>,
+): Promise<ResultRow[]> {
+  const { sql: text, parameters } = query.compile(db);
+  const name = statementNames.get(text) ?? `platazo_${statementNames.size}`;
+  statementNames.set(text, name);
+  const { rows } = await pool.query<ResultRow>({ name, text, values: [...parameters] });
+  return rows;
+}
+
+export function violatesConstraint(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

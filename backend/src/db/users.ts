@@ -1,0 +1,83 @@
+import type { UserSummary } from '@platazo/contract';
+import { sql } from 'kysely';
+import type { AppContext } from '../context';
+import { ApiError, requireFound } from '../errors';
+import { queryPrepared, type Transaction } from './connection';
+
+export function buildPhotoUrl({ publicUrl }: AppContext, mediaId: string): string {
+  return `${publicUrl}/media/${mediaId}`;
+}
+
+/** True unless the viewer blocks, or is blocked by, the user in `userIdColumn`. */
+export function isNotBlocked(viewerId: string | null, userIdColumn: string) {
+  if (viewerId === null) return sql<boolean>`true`;
+  return sql<boolean>`${sql.raw(userIdColumn)} <> all(array(
+    select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
+}
+
+/** True when the viewer may see the row of `users`. */
+export function isUserVisible(viewerId: string | null) {
+  return sql<boolean>`users.handle is not null
+    and (not users.is_hidden or users.id = ${viewerId}) and ${isNotBlocked(viewerId, 'users.id')}`;
+}
+
+export function isFollowedBy(viewerId: string | null, userIdColumn: string) {
+  if (viewerId === null) return sql<boolean>`false`;
+  return sql<boolean>`exists(select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)})`;
+}
+
+export interface UserSummaryRow {
+  user_id: string;
+  handle: string;
+  display_name: string;
+  avatar_media_id: string | null;
+  is_followed: boolean;
+}
+
+export function selectUserSummary(viewerId: string | null) {
+  return sql`users.id as user_id, users.handle, users.display_name, users.avatar_media_id,
+    ${isFollowedBy(viewerId, 'users.id')} as is_followed`;
+}
+
+export function buildUserSummary(context: AppContext, row: UserSummaryRow): UserSummary {
+  return {
+    id: row.user_id,
+    handle: row.handle,
+    displayName: row.display_name || row.handle,
+    avatarUrl: row.avatar_media_id && buildPhotoUrl(context, row.avatar_media_id),
+    isFollowed: row.is_followed,
+  };
+}
+
+/** Returns the users that the viewer may see, in the order of `userIds`. */
+export async function loadUserSummaries(
+  context: AppContext,
+  viewerId: string | null,
+  userIds: string[],
+): Promise<UserSummary[]> {
+  const rows = await queryPrepared(
+    context,
+    sql<UserSummaryRow>`
+    select ${selectUserSummary(viewerId)}
+    from unnest(${userIds}::uuid[]) with ordinality as requested (id, position)
+    join users on users.id = requested.id
+    where ${isUserVisible(viewerId)}
+    order by requested.position`,
+  );
+  return rows.map((row) => buildUserSummary(context, row));
+}
+
+/**
+ * Serializes the writes of one user, and makes them wait for a concurrent hide or removal of the account.
+ * Lock order everywhere: users, then places, each by id.
+ */
+export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
+  const user = await transaction
+    .selectFrom('users')
+    .select('is_hidden')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (requireFound(user, 'unauthenticated').is_hidden) throw new ApiError('account_hidden');
+}

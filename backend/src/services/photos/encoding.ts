@@ -1,0 +1,80 @@
+import { LIMITS, PHOTO_ASPECT_RATIO, PHOTO_WIDTHS, type PhotoSize } from '@platazo/contract';
+import pLimit from 'p-limit';
+import sharp, { type Metadata } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { ApiError } from '../../errors';
+
+export interface EncodedPhoto {
+  files: Record<PhotoSize, Buffer>;
+  thumbhash: string;
+}
+
+/** A file path or the file's bytes. */
+type PhotoInput = string | Buffer;
+
+const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WEBP', 'AVIF'];
+const WEBP_QUALITY: Record<PhotoSize, number> = { small: 70, medium: 76, large: 78 };
+const THUMBHASH_WIDTH = 32;
+const LARGE_PHOTO_PIXELS = 16_000_000;
+
+// Progressive JPEG, interlaced PNG and AVIF decode the whole frame in memory, so concurrency bounds memory.
+const limitDecoding = pLimit(2);
+const limitLargeDecoding = pLimit(1);
+sharp.cache(false);
+
+const getDimensions = (width: number) => ({ width, height: width / PHOTO_ASPECT_RATIO });
+
+function rejectUnreadable(cause: unknown): never {
+  throw new ApiError('photo_unreadable', undefined, { cause });
+}
+
+function getFormatName({ format, compression }: Metadata): string {
+  if (format !== 'heif') return format.toUpperCase();
+  return compression === 'av1' ? 'AVIF' : 'HEIC';
+}
+
+/** The width of the largest 4:5 crop, as a multiple of 4 so that the height is an integer. */
+function computeOutputWidth({ autoOrient }: Metadata): number {
+  const cropWidth = Math.min(autoOrient.width, autoOrient.height * PHOTO_ASPECT_RATIO, PHOTO_WIDTHS.large);
+  return Math.max(PHOTO_WIDTHS.small, Math.floor(cropWidth / 4) * 4);
+}
+
+async function transcodePhoto(input: PhotoInput, outputWidth: number): Promise<EncodedPhoto> {
+  // Raw pixels carry no metadata, so no EXIF or XMP can reach the output.
+  const { data, info } = await sharp(input, { limitInputPixels: LIMITS.maxPhotoPixels, failOn: 'error' })
+    .autoOrient()
+    .resize(getDimensions(outputWidth))
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(rejectUnreadable);
+
+  const resizePixels = (width: number) =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } }).resize(
+      getDimensions(Math.min(width, outputWidth)),
+    );
+  const encodeSize = (size: PhotoSize) =>
+    resizePixels(PHOTO_WIDTHS[size]).webp({ quality: WEBP_QUALITY[size], effort: 2 }).toBuffer();
+
+  const [small, medium, large, thumbnail] = await Promise.all([
+    encodeSize('small'),
+    encodeSize('medium'),
+    encodeSize('large'),
+    resizePixels(THUMBHASH_WIDTH).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
+  ]);
+  const thumbhash = rgbaToThumbHash(thumbnail.info.width, thumbnail.info.height, thumbnail.data);
+  return { files: { small, medium, large }, thumbhash: Buffer.from(thumbhash).toString('base64') };
+}
+
+/** Validates a photo by its content and returns it upright, cropped to 4:5 and encoded in every size. */
+export async function encodePhoto(input: PhotoInput): Promise<EncodedPhoto> {
+  const metadata = await sharp(input, { limitInputPixels: false }).metadata().catch(rejectUnreadable);
+  const format = getFormatName(metadata);
+  if (!SUPPORTED_FORMATS.includes(format)) throw new ApiError('photo_format_unsupported', { format });
+  const pixelCount = metadata.width * metadata.height;
+  if (pixelCount > LIMITS.maxPhotoPixels) throw new ApiError('photo_too_many_pixels');
+
+  const transcode = () => limitDecoding(() => transcodePhoto(input, computeOutputWidth(metadata)));
+  return pixelCount > LARGE_PHOTO_PIXELS ? limitLargeDecoding(transcode) : transcode();
+}
