@@ -12,6 +12,13 @@ import { ApiError } from '../errors';
 
 type Bucket = 'read' | 'write' | 'upload' | 'translation' | 'signInCode' | 'signIn';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Defaults to `read` for GET and to `write` for other methods. */
+    rateLimitBucket?: Bucket;
+  }
+}
+
 interface RateLimit {
   perAddress: number;
   perMember?: number;
@@ -38,6 +45,7 @@ const BUCKET_BY_PATH: Record<string, Bucket> = {
 };
 
 function getBucket({ method, routeOptions }: FastifyRequest): Bucket {
+  if (routeOptions.config.rateLimitBucket) return routeOptions.config.rateLimitBucket;
   if (method === 'GET' || method === 'HEAD') return 'read';
   return BUCKET_BY_PATH[routeOptions.url ?? ''] ?? 'write';
 }
