@@ -8,6 +8,9 @@ create table dishes (
   place_id uuid not null references places,
   name_norm text not null,
   is_hidden boolean not null default false,
+  -- Set on an alias: a hidden row without reviews that redirects its id and name to another dish.
+  merged_into_id uuid references dishes on delete cascade check (merged_into_id is null or is_hidden),
+  created_by uuid references users on delete set null,
   created_at timestamptz(3) not null default now(),
   -- refreshDishes derives the remaining columns from the visible reviews.
   name text not null,
@@ -30,6 +33,8 @@ create table dishes (
 );
 -- Hashed, because 80 graphemes can exceed the size limit of a btree entry.
 create unique index dishes_identity on dishes (place_id, md5(name_norm));
+create index on dishes (merged_into_id) where merged_into_id is not null;
+create index on dishes (created_by);
 
 create table reviews (
   id uuid primary key,
@@ -49,6 +54,8 @@ create table reviews (
   denied_diet_tags text[] not null default '{}' check (are_diet_tags(denied_diet_tags)),
   like_count integer not null default 0 check (like_count >= 0),
   is_hidden boolean not null default false,
+  -- Set when a merge leaves the author with two reviews of one dish. The review is kept but never shown.
+  is_superseded boolean not null default false,
   created_at timestamptz(3) not null default clock_timestamp(),
   edited_at timestamptz(3),
   -- refreshDishes derives the remaining columns, so that feeds filter without joins.
@@ -57,7 +64,9 @@ create table reviews (
   lng float8,
   cell integer
 );
-create unique index reviews_one_per_author on reviews (dish_id, author_id);
+-- The third key exempts superseded reviews. A partial index would too, but could not serve lookups by dish.
+create unique index reviews_one_per_author on reviews (dish_id, author_id, (case when is_superseded then id end))
+  nulls not distinct;
 create index reviews_by_author on reviews (author_id, created_at desc, id desc);
 create index reviews_by_dish on reviews (dish_id, created_at desc, id desc) where is_visible;
 create index reviews_covers on reviews (dish_id, like_count desc, created_at desc)

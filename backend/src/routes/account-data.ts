@@ -1,4 +1,14 @@
+import { endpoints } from '@platazo/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
+import { registerEndpoint } from '../http/endpoint';
+import { loadAccount } from '../services/accounts/account';
+import { removeAccount } from '../services/accounts/removal';
 
-export function registerAccountDataRoutes(_app: FastifyInstance, _context: AppContext): void {}
+export function registerAccountDataRoutes(app: FastifyInstance, context: AppContext): void {
+  registerEndpoint(app, endpoints.deleteAccount, async ({ viewer }) => {
+    const account = await loadAccount(context, viewer.id);
+    await removeAccount(context, viewer.id);
+    return { ...account, deleted: true as const };
+  });
+}

@@ -47,7 +47,8 @@ export type ReportPreview = z.infer<typeof reportPreviewSchema>;
 
 export const reportSchema = z.object({
   id: z.string(),
-  reporterId: z.string(),
+  /** Null once the reporter has deleted their account. */
+  reporterId: z.string().nullable(),
   targetType: z.enum(REPORT_TARGET_TYPES),
   targetId: z.string(),
   reason: z.enum(REPORT_REASONS),

@@ -7,6 +7,8 @@ export interface ReviewTables {
     place_id: string;
     name_norm: string;
     is_hidden: Generated<boolean>;
+    merged_into_id: string | null;
+    created_by: string | null;
     created_at: Generated<Date>;
     name: string;
     cuisine: Generated<Cuisine>;
@@ -42,6 +44,7 @@ export interface ReviewTables {
     denied_diet_tags: Generated<DietTag[]>;
     like_count: Generated<number>;
     is_hidden: Generated<boolean>;
+    is_superseded: Generated<boolean>;
     created_at: Generated<Date>;
     edited_at: Date | null;
     is_visible: Generated<boolean>;
