@@ -107,7 +107,7 @@ export const listEndpoints = {
   reorderList: {
     method: 'PUT',
     path: '/lists/:id/order',
-    summary: 'Sets the order of an own list',
+    summary: 'Sets the order of an own list; dishes left out keep their rank',
     access: 'member',
     params: idParams,
     body: defineDishOrder(LIMITS.maxListItems),
@@ -156,7 +156,7 @@ export const listEndpoints = {
   listPopularLists: {
     method: 'GET',
     path: '/discovery/lists',
-    summary: 'Lists the most saved public lists',
+    summary: 'Lists the most saved public lists, those near the position first',
     access: 'public',
     query: defineOptionalPositionQuery({}),
     response: z.object({ items: z.array(listSummarySchema) }),
@@ -179,6 +179,11 @@ export const listEndpoints = {
 } as const satisfies Record<string, Endpoint>;
 
 export const listErrors = {
+  cannot_save_own_list: {
+    status: 400,
+    en: 'This list is already yours.',
+    es: 'Esta lista ya es tuya.',
+  },
   too_many_lists: {
     status: 409,
     en: `You can have at most ${LIMITS.maxListsPerUser} lists.`,
