@@ -1,7 +1,8 @@
 import { convertFromCents, type Place, type Review } from '@platazo/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../context';
 import { queryPrepared } from './connection';
+import type { TimeKey } from './paging';
 import { PLACE_JSON } from './places';
 import type { Row } from './tables';
 import {
@@ -25,6 +26,14 @@ interface ReviewCardRow
 /** True when the viewer may see the row of `reviews`. */
 export function isReviewVisible(viewerId: string | null) {
   return sql<boolean>`reviews.is_visible and ${isNotBlocked(viewerId, 'reviews.author_id')}`;
+}
+
+/** Selects the keys of the `count` newest visible reviews that meet `condition` and sort after `after`. */
+export function selectNewestReviewKeys(condition: RawBuilder<unknown>, after: TimeKey, count: number) {
+  return sql<TimeKey>`
+    select id, created_at from reviews
+    where is_visible and ${condition} and (created_at, id) < (${after.created_at}, ${after.id})
+    order by created_at desc, id desc limit ${count}`;
 }
 
 function buildReview(context: AppContext, row: ReviewCardRow): Review {

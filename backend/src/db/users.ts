@@ -68,6 +68,18 @@ export async function loadUserSummaries(
   return rows.map((row) => buildUserSummary(context, row));
 }
 
+export async function requireVisibleUser(
+  context: AppContext,
+  viewerId: string | null,
+  userId: string,
+): Promise<void> {
+  const [user] = await queryPrepared(
+    context,
+    sql<{ id: string }>`select id from users where id = ${userId} and ${isUserVisible(viewerId)}`,
+  );
+  requireFound(user);
+}
+
 /**
  * Serializes the writes of one user, and makes them wait for a concurrent hide or removal of the account.
  * Lock order everywhere: users, then places, each by id.

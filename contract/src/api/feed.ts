@@ -8,6 +8,9 @@ export const COMMUNITY_RADII_KM = { nearby: 25, region: 100 } as const;
 export const COMMUNITY_SCOPES = ['nearby', 'region', 'everywhere'] as const;
 export type CommunityScope = (typeof COMMUNITY_SCOPES)[number];
 
+/** `unreadCount` stops at this value. */
+export const MAX_UNREAD_COUNT = 100;
+
 export const suggestedUserSchema = userSummarySchema.extend({
   reason: z.enum(['same_verdicts', 'followed_by_followees', 'active_nearby', 'active']),
   /** Dishes with the same verdict, followees who follow the user, or reviews, according to `reason`. */

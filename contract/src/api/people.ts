@@ -23,7 +23,7 @@ export const peopleEndpoints = {
     path: '/users/search',
     summary: 'Finds users by handle or name',
     access: 'public',
-    query: z.object({ q: searchTextField, verdictField }),
+    query: z.object({ q: searchTextField }),
     response: z.object({ items: z.array(userSummarySchema) }),
   },
   getProfile: {

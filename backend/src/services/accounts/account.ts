@@ -4,6 +4,7 @@ import type { AppContext, Viewer } from '../../context';
 import { runTransaction, violatesConstraint, type Transaction } from '../../db/connection';
 import { buildPhotoUrl, lockActiveUser } from '../../db/users';
 import { ApiError, requireFound } from '../../errors';
+import { splitNameWords } from '../people/search';
 import { attachMedia } from '../photos/media';
 
 type AccountChanges = ValidatedInput<typeof endpoints.updateAccount>['body'];
@@ -15,10 +16,9 @@ const OPERATOR_HANDLE =
 export async function loadAccount(context: AppContext, userId: string): Promise<Account> {
   const row = await context.db
     .selectFrom('users')
-    .selectAll()
-    .select(
-      sql<number>`(select count(*)::int from follows where follower_id = users.id)`.as('following_count'),
-    )
+    .innerJoin('user_stats', 'user_stats.user_id', 'users.id')
+    .selectAll('users')
+    .select('following_count')
     .where('id', '=', userId)
     .executeTakeFirst();
   const user = requireFound(row, 'unauthenticated');
@@ -71,10 +71,12 @@ export async function updateAccount(
       if (changesPublicProfile) await lockActiveUser(transaction, viewer.id);
       if (avatarMediaId !== undefined) await replaceAvatar(transaction, viewer.id, avatarMediaId);
       await transaction
+        .withTables<{ users: { name_words: string[] } }>()
         .updateTable('users')
         .set({
           handle,
           display_name: displayName,
+          name_words: displayName === undefined ? undefined : splitNameWords(displayName),
           bio,
           language: changes.language,
           diet_prefs: changes.dietPrefs,
