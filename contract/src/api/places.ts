@@ -42,6 +42,7 @@ export const newPlaceSchema = z.object({
   /** Skips the `similar_place` check. */
   confirmNew: z.boolean().optional(),
 });
+export type NewPlace = z.output<typeof newPlaceSchema>;
 
 const optionalAreaSchema = z.object({ area: areaSchema.nullable() });
 

@@ -17,4 +17,21 @@ export interface PlaceTables {
     dish_count: Generated<number>;
     created_at: Generated<Date>;
   };
+  towns: {
+    id: number;
+    name: string;
+    name_es: string | null;
+    name_en: string | null;
+    name_keys: string[];
+    name_words: string;
+    cell: number;
+    lat: number;
+    lng: number;
+    country: string;
+    region_code: string;
+    municipality_code: string;
+    population: number;
+    is_district: boolean;
+  };
+  postal_codes: { country: string; code: string; name: string; lat: number; lng: number };
 }

@@ -1,0 +1,90 @@
+import { normalizeDishName, splitWords } from '@platazo/contract';
+import { isNearSpelling } from '../language/spelling';
+import { isStopWord, stemWord, tokenize } from '../language/tokens';
+
+/** Words that say what kind of place it is, not which one. */
+const VENUE_TOKENS = new Set(
+  tokenize(`asador bakery bar bistro bodega brasserie cafe cafeteria cantina casa cerveceria churreria coffee diner
+    gastrobar grill heladeria marisqueria meson panaderia pasteleria pizzeria pub restaurant restaurante ristorante
+    shop sidreria taberna taqueria tasca tavern trattoria`),
+);
+
+/** Drops the words that match `isIgnored`, unless that leaves none ("El Bar"). */
+function dropWords(words: string[], isIgnored: (word: string) => boolean): string[] {
+  const remainingWords = words.filter((word) => !isIgnored(word));
+  return remainingWords.length > 0 ? remainingWords : words;
+}
+
+export function listSearchWords(text: string): string[] {
+  return dropWords(splitWords(text), isStopWord);
+}
+
+export function dropVenueWords(words: string[]): string[] {
+  return dropWords(words, (word) => VENUE_TOKENS.has(stemWord(word)));
+}
+
+/** Two spellings of one town name ("A Coruña", "la coruna") have the same key. */
+export function buildNameKey(name: string): string {
+  return listSearchWords(name).join(' ');
+}
+
+/** Returns a tsquery that needs every word, as a prefix or in the singular. Words hold no tsquery syntax. */
+export function buildPrefixQuery(words: string[]): string {
+  return words
+    .map((word) => `('${word}':* | '${stemWord(word)}' | '${word.replace(/(?<=...)s$/, '')}')`)
+    .join(' & ');
+}
+
+/** The name of a place, prepared for comparison. */
+export interface ComparableName {
+  /** The stems of its distinctive words. */
+  tokens: string[];
+  /** The whole name without spaces, so that "Bar Celona" equals "Barcelona". */
+  joinedName: string;
+}
+
+export function parsePlaceName(name: string): ComparableName {
+  const tokens = dropVenueWords(listSearchWords(name)).map(stemWord);
+  if (tokens.length > 0) return { tokens, joinedName: splitWords(name).join('') };
+  // The name has only emoji or punctuation.
+  const symbols = normalizeDishName(name);
+  return { tokens: [symbols], joinedName: symbols };
+}
+
+const areNearSpellings = (first: string, second: string) =>
+  isNearSpelling(first, second) || isNearSpelling(second, first);
+
+function includesNearSpellings(tokens: string[], requiredTokens: string[]): boolean {
+  return requiredTokens.every((required) => tokens.some((token) => areNearSpellings(token, required)));
+}
+
+/** Whether two names differ only in venue words, word order, spacing or near spellings. */
+export function isSamePlaceName(first: ComparableName, second: ComparableName): boolean {
+  return (
+    first.joinedName === second.joinedName ||
+    first.tokens.join('') === second.tokens.join('') ||
+    (includesNearSpellings(first.tokens, second.tokens) && includesNearSpellings(second.tokens, first.tokens))
+  );
+}
+
+/** Also true when one name is part of the other ("Botín", "Sobrino de Botín"). */
+export function isSimilarPlaceName(first: ComparableName, second: ComparableName): boolean {
+  return (
+    isSamePlaceName(first, second) ||
+    includesNearSpellings(first.tokens, second.tokens) ||
+    includesNearSpellings(second.tokens, first.tokens)
+  );
+}
+
+/** Whether `dishName` completes `typedText`, is a near spelling of it, or is a shorter form of it. */
+export function isDishNameSuggested(typedText: string, dishName: string): boolean {
+  if (normalizeDishName(dishName).startsWith(normalizeDishName(typedText))) return true;
+  const typedWords = listSearchWords(typedText);
+  const dishWords = splitWords(dishName);
+  const dishTokens = tokenize(dishName);
+  if (typedWords.length === 0 || dishTokens.length === 0) return false;
+  const matchesDishWord = (typedWord: string) =>
+    dishWords.some((word) => word.startsWith(typedWord) || isNearSpelling(typedWord, word)) ||
+    includesNearSpellings(dishTokens, [stemWord(typedWord)]);
+  return typedWords.every(matchesDishWord) || includesNearSpellings(tokenize(typedText), dishTokens);
+}

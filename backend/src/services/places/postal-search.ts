@@ -1,0 +1,118 @@
+import { computeDistanceKm, splitWords, type Position } from '@platazo/contract';
+import { sql } from 'kysely';
+import { queryPrepared, type Connection } from '../../db/connection';
+import type { Row } from '../../db/tables';
+import { findCountries } from './countries';
+import { buildNameKey } from './names';
+import { listTownCells } from './towns';
+
+const MAX_SAMPLED_PLACES = 100;
+const MAX_IMPORTED_ROWS = 300;
+const MAX_TOWN_CENTER_DISTANCE_KM = 25;
+
+type PostalRow = Row<'postal_codes'> & { code_key: string };
+type TownDetails = Pick<
+  Row<'towns'>,
+  'name' | 'name_es' | 'name_en' | 'name_keys' | 'country' | 'population'
+>;
+type PostalArea = PostalRow & TownDetails;
+
+/**
+ * Returns each way to read `text` as a code and a town or country, longest code first. A code starts at the
+ * first word with a digit and may span two words ("28 004", "1012 AB").
+ */
+function listInterpretations(text: string) {
+  const words = splitWords(text);
+  const start = words.findIndex((word) => /\d/.test(word));
+  if (start === -1) return [];
+  return (
+    [2, 1]
+      .map((wordCount) => ({
+        codeKey: words.slice(start, start + wordCount).join(''),
+        qualifier: buildNameKey(words.toSpliced(start, wordCount).join(' ')),
+      }))
+      // People enter zeros for a code that they do not know.
+      .filter(({ codeKey }) => !/^0+$/.test(codeKey))
+  );
+}
+
+/** Imported rows come first. Codes of places take the median position, which one wrong pin cannot move far. */
+function loadPostalRows(connection: Connection, codeKeys: string[]): Promise<PostalRow[]> {
+  return queryPrepared(
+    connection,
+    sql<PostalRow>`
+    (
+      select normalize_postal_code(code) as code_key, country, code, name, lat, lng from postal_codes
+      where normalize_postal_code(code) = any(${codeKeys}::text[])
+      order by name limit ${sql.lit(MAX_IMPORTED_ROWS)}
+    )
+    union all
+    select normalize_postal_code(postal_code), country,
+      mode() within group (order by postal_code), mode() within group (order by city),
+      percentile_disc(0.5) within group (order by lat), percentile_disc(0.5) within group (order by lng)
+    from (
+      select postal_code, country, city, lat, lng from places
+      where postal_code <> '' and normalize_postal_code(postal_code) = any(${codeKeys}::text[])
+        and not is_hidden and country is not null
+      limit ${sql.lit(MAX_SAMPLED_PLACES)}
+    ) as sampled
+    group by 1, country`,
+  );
+}
+
+/** Postal files have no populations, translations or reliable accents; the town of the same name does. */
+async function addTownDetails(connection: Connection, rows: PostalRow[]): Promise<PostalArea[]> {
+  const cells = new Set(rows.flatMap((row) => listTownCells(row, MAX_TOWN_CENTER_DISTANCE_KM)));
+  const towns = await queryPrepared(
+    connection,
+    sql<TownDetails>`
+    select name, name_es, name_en, name_keys, country, population from towns
+    where cell = any(${[...cells]}::integer[]) and name_keys && ${rows.map((row) => buildNameKey(row.name))}::text[]
+    order by population desc`,
+  );
+  return rows.map((row) => {
+    const nameKey = buildNameKey(row.name);
+    const town = towns.find(
+      ({ country, name_keys }) => country === row.country && name_keys.includes(nameKey),
+    );
+    return { ...row, name_es: null, name_en: null, name_keys: [nameKey], population: 0, ...town };
+  });
+}
+
+function filterByQualifier(areas: PostalArea[], qualifier: string): PostalArea[] {
+  const countries = findCountries(qualifier);
+  const matchingAreas = areas.filter(
+    (area) =>
+      countries.includes(area.country) ||
+      area.name_keys.some((nameKey) => nameKey.startsWith(qualifier) || qualifier.startsWith(`${nameKey} `)),
+  );
+  return matchingAreas.length > 0 ? matchingAreas : areas;
+}
+
+/** Finds the postal code in `text`: its largest town in each country, nearest or largest first. */
+export async function searchPostalCodes(
+  connection: Connection,
+  text: string,
+  position: Position | null,
+): Promise<PostalArea[]> {
+  const interpretations = listInterpretations(text);
+  if (interpretations.length === 0) return [];
+  const rows = await loadPostalRows(
+    connection,
+    interpretations.map(({ codeKey }) => codeKey),
+  );
+  const match = interpretations.find(({ codeKey }) => rows.some((row) => row.code_key === codeKey));
+  if (!match) return [];
+
+  const candidates = await addTownDetails(
+    connection,
+    rows.filter((row) => row.code_key === match.codeKey),
+  );
+  const areas = filterByQualifier(candidates, match.qualifier)
+    .toSorted((first, second) => second.population - first.population)
+    .filter((area, index, sorted) => sorted.findIndex(({ country }) => country === area.country) === index);
+  if (!position) return areas;
+  return areas.toSorted(
+    (first, second) => computeDistanceKm(position, first) - computeDistanceKm(position, second),
+  );
+}
