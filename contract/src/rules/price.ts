@@ -17,7 +17,7 @@ export type ParsedPrice =
   | { status: 'empty' | 'malformed' | 'too_high' };
 
 const CURRENCY_PREFIX = /^(?:[a-z]{0,3}\p{Sc}|[a-z]{3})\s*/iu;
-const CURRENCY_SUFFIX = /\s*(?:\p{Sc}|[a-z]{3}|euros?)$/iu;
+const CURRENCY_SUFFIX = /\s*(?:[a-z]{0,3}\p{Sc}|[a-z]{3}|euros?)$/iu;
 const PLAIN_AMOUNT = /^(\d*)(?:[.,'](\d{0,2}))?$/;
 const AMBIGUOUS_AMOUNT = /^([1-9]\d{0,2})[.,](\d{3})$/;
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
@@ -74,10 +74,13 @@ const priceFormatters = new Map<string, Intl.NumberFormat>();
 
 export function formatPrice(price: number, currency: string, language: Language): string {
   if (price === 0) return FREE_LABEL[language];
+  // A currency with no minor unit, such as COP, would otherwise round 4.50 to 5.
+  const minimumFractionDigits = Number.isInteger(price) ? undefined : 2;
   // Constructing a NumberFormat is slow on Hermes, and every list row formats a price.
-  const cacheKey = `${language}:${currency}`;
+  const cacheKey = `${language}:${currency}:${minimumFractionDigits}`;
   const formatter =
-    priceFormatters.get(cacheKey) ?? new Intl.NumberFormat(language, { style: 'currency', currency });
+    priceFormatters.get(cacheKey) ??
+    new Intl.NumberFormat(language, { style: 'currency', currency, minimumFractionDigits });
   priceFormatters.set(cacheKey, formatter);
   return formatter.format(price);
 }

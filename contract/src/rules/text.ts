@@ -1,5 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115f\u2800\u1160\u3164\uffa0]/u;
+
 /** Counts grapheme clusters. Hermes has no Intl.Segmenter, so both sides use this library. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -7,15 +9,17 @@ export function countCharacters(text: string): number {
 
 /**
  * Normalizes user input to NFC with LF line endings. Removes control characters, lone surrogates,
- * zero-width spaces and bidirectional overrides; keeps the joiners that emoji need.
+ * zero-width spaces and bidirectional overrides; keeps the joiners that emoji need. Text made only of
+ * blank characters, such as Hangul fillers, becomes empty.
  */
 export function sanitizeText(text: string): string {
-  return text
+  const sanitized = text
     .replace(/\r\n?/g, '\n')
     .replace(/[\t\v\f]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu, '')
     .normalize('NFC')
     .trim();
+  return VISIBLE_CHARACTER.test(sanitized) ? sanitized : '';
 }
 
 export function sanitizeLine(text: string): string {
@@ -32,10 +36,14 @@ const LATIN_LETTER_FOLDS: Record<string, string> = {
   ı: 'i',
 };
 
-/** Lowercases and strips marks from Latin letters only; in other scripts a mark changes the letter. */
+/**
+ * Lowercases and drops emoji variation selectors, which differ between keyboards. Strips marks from Latin
+ * letters only; in other scripts a mark changes the letter.
+ */
 export function foldText(text: string): string {
   return text
     .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/\ufe0e|\ufe0f/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[ßæœøđłı]/g, (letter) => LATIN_LETTER_FOLDS[letter] ?? letter)
