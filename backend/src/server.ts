@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import { LIMITS } from '@platazo/contract';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../package.json';
 import type { Adapters, AppContext, PublicSettings } from './context';
 import type { Connection } from './db/connection';
 import { ApiError } from './errors';
@@ -14,11 +12,17 @@ import { handleError } from './http/error-handler';
 import { registerJsonHandling } from './http/json';
 import { buildLoggerOptions, registerRequestLogging, type LogOptions } from './http/logging';
 import { registerOffensiveTextFilter } from './http/offensive-text';
+import { registerOpenApi } from './http/openapi';
 import { registerRateLimits, type RateLimits } from './http/rate-limits';
+import { registerConnectionDraining } from './http/shutdown';
 import { createSocketServer } from './http/sockets';
 import { startJobRunner } from './jobs';
 import { createRealtime } from './realtime';
 import { registerRoutes } from './routes';
+
+// Fastify disables both by default, which lets a stalled client hold a connection forever.
+const SOCKET_IDLE_TIMEOUT_MS = 60_000;
+const REQUEST_RECEIVE_TIMEOUT_MS = 300_000;
 
 export interface ServerOptions {
   /** A connection to a prepared database. The server closes it on shutdown. */
@@ -27,7 +31,7 @@ export interface ServerOptions {
   publicSettings: PublicSettings;
   rateLimits: RateLimits;
   corsOrigins: (string | RegExp)[];
-  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   log: LogOptions;
 }
@@ -42,7 +46,13 @@ export async function buildServer(
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.maxJsonBytes,
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
-    frameworkErrors: handleError,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
+    // Malformed URLs are rejected before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.header('x-request-id', request.id)),
   });
   const io = createSocketServer(app, connection);
   const context: AppContext = { ...connection, ...adapters, ...publicSettings, realtime: createRealtime(io) };
@@ -52,6 +62,7 @@ export async function buildServer(
     throw new ApiError('not_found');
   });
   registerRequestLogging(app);
+  registerConnectionDraining(app);
   registerJsonHandling(app);
   await app.register(helmet, {
     // Photos and preview images are embedded by other origins.
@@ -63,24 +74,21 @@ export async function buildServer(
   await app.register(cors, {
     origin: options.corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', 'x-request-id'],
     maxAge: 3600,
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Platazo API', version },
-      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  registerAccessControl(app, context);
   registerRateLimits(app, context, options.rateLimits);
+  registerAccessControl(app, context);
   registerOffensiveTextFilter(app);
+  await registerOpenApi(app, publicSettings.publicUrl);
   registerRoutes(app, context);
 
-  const jobRunner = await startJobRunner(context, app.log);
+  const jobRunner = startJobRunner(context, app.log);
   app.addHook('onClose', async () => {
     await jobRunner.stop();
     await io.of('/').adapter.close();
+    // The adapter does not await its last NOTIFY, and pool.end() abandons a query that has no client yet.
+    await setImmediate();
     await connection.pool.end();
   });
   return { app, context };

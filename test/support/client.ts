@@ -90,3 +90,5 @@ export function createClient(baseUrl: string, token?: string) {
       sendOrThrow('POST', '/reviews', await buildReviewBody(fields)),
   };
 }
+
+export type TestClient = ReturnType<typeof createClient>;

@@ -28,6 +28,7 @@ export async function startTestServer({ adapters, publicSettings, ...options }: 
     ...options,
   });
   await app.listen({ host: '127.0.0.1', port });
+  const guest = createClient(url);
 
   /** Creates a signed-in member without the code exchange, which has tests of its own. */
   async function createMember({ role = 'member', ...profile }: Record<string, any> = {}) {
@@ -44,6 +45,13 @@ export async function startTestServer({ adapters, publicSettings, ...options }: 
     return { ...client, id: user.id, handle: handle as string, email, token };
   }
 
+  /** Signs in through the code exchange. */
+  async function signIn(email: string) {
+    await guest.post('/auth/code', { email });
+    const { token } = await guest.post('/auth/session', { email, code: inbox.listMessages(email)[0].code });
+    return { ...createClient(url, token), token: token as string };
+  }
+
   async function close() {
     await app.close();
     await database.drop();
@@ -58,8 +66,9 @@ export async function startTestServer({ adapters, publicSettings, ...options }: 
     inbox,
     photoDirectory,
     databaseUrl: database.url,
-    guest: createClient(url),
+    guest,
     createMember,
+    signIn,
     query,
     close,
   };

@@ -10,19 +10,34 @@ export interface Connection {
   pool: pg.Pool;
 }
 
-const POOL_SIZE = 12;
+interface ConnectionOptions {
+  poolSize?: number;
+  /** Also bounds the idle time of a transaction, so that a stalled server releases its locks. Default: none. */
+  statementTimeoutMs?: number;
+}
+
+const DEFAULT_POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 5;
 
 // The query on a dropped connection rejects by itself, but an 'error' event with no listener ends the process.
 const ignoreConnectionError = () => undefined;
 
-export function createConnection(databaseUrl: string): Connection {
+export function createConnection(
+  databaseUrl: string,
+  { poolSize = DEFAULT_POOL_SIZE, statementTimeoutMs }: ConnectionOptions = {},
+): Connection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
+    statement_timeout: statementTimeoutMs,
+    idle_in_transaction_session_timeout: statementTimeoutMs,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Without TCP keep-alive, a LISTEN connection that the network dropped would never reconnect.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Idle connections stay open because they hold the prepared statements.
     idleTimeoutMillis: 0,
     // JIT compilation takes longer than any of these queries runs.

@@ -45,7 +45,7 @@ export function registerEndpoint<E extends Endpoint>(
       };
       // Fastify has validated the input against the schemas above, but cannot infer its type from a generic.
       const result = await handle(input as unknown as HandlerInput<E>);
-      return reply.code(status).send(result);
+      return reply.code(status).header('cache-control', 'no-store').send(result);
     },
   });
 }

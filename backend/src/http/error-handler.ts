@@ -4,6 +4,12 @@ import { ZodError } from 'zod';
 import { ApiError } from '../errors';
 import { getRequestLanguage } from './language';
 
+interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  details?: Record<string, unknown>;
+}
+
 /** Keys are Fastify error codes and PostgreSQL SQLSTATE codes. */
 const ERROR_CODE_BY_CAUSE: Record<string, ErrorCode> = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'body_too_large',
@@ -13,8 +19,9 @@ const ERROR_CODE_BY_CAUSE: Record<string, ErrorCode> = {
   '23503': 'not_found',
 };
 
-// SQLSTATE classes 08, 53 and 57P are connection failures, exhausted resources and server shutdown.
-const CONNECTION_ERROR_CODE = /^(08|53|57P|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/;
+// SQLSTATE classes 08, 53 and 57 are connection failures, exhausted resources, and shutdown or statement timeout.
+const CONNECTION_ERROR_CODE =
+  /^(08|53|57|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // pg reports a lost or timed-out connection without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
@@ -31,20 +38,24 @@ function convertToApiError(error: FastifyError): ApiError {
   });
 }
 
-function buildValidationBody(error: ZodError, language: Language) {
+function buildValidationBody(error: ZodError, language: Language): ErrorBody {
   const fields = Object.fromEntries(
     error.issues.map((issue) => [String(issue.path[0] ?? 'body'), describeIssue(issue, language)]),
   );
   return { code: 'invalid_input', message: Object.values(fields).join(' '), details: { fields } };
 }
 
-/** Answers any error as `{code, message, details}` in the caller's language. */
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+/** Sets the status and headers for any error, logs a 5xx, and returns the body in the caller's language. */
+export function prepareErrorReply(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ErrorBody {
   const language = getRequestLanguage(request);
-  reply.type('application/json').header('cache-control', 'no-store');
+  reply.header('cache-control', 'no-store');
   if (error instanceof ZodError) {
-    reply.code(400).send(buildValidationBody(error, language));
-    return;
+    reply.code(400);
+    return buildValidationBody(error, language);
   }
 
   const { code, details, cause } = convertToApiError(error);
@@ -52,5 +63,10 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (status >= 500) request.log.error({ err: cause }, code);
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   const message = template.replace(/\{(\w+)\}/g, (_match, key: string) => String(details?.[key]));
-  reply.code(status).send({ code, message, details });
+  reply.code(status);
+  return { code, message, details };
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  reply.type('application/json').send(prepareErrorReply(error, request, reply));
 }

@@ -1,14 +1,18 @@
+import { isUtf8 } from 'node:buffer';
 import type { FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
+import { ApiError } from '../errors';
 
 /** Parses, validates and serializes JSON with the contract's Zod schemas. */
 export function registerJsonHandling(app: FastifyInstance): void {
   // Many clients send a JSON content type on calls that have no body, which Fastify's parser rejects.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    if (body.length === 0) done(null, undefined);
+    // Decoding another encoding as UTF-8 would silently replace every accented letter.
+    else if (!isUtf8(body)) done(new ApiError('invalid_json'));
+    else void parseJson(request, body.toString(), done);
   });
 
   // The ZodError is passed on whole, because the error handler localizes its issues.

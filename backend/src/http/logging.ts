@@ -8,9 +8,10 @@ export interface LogOptions {
 
 export function buildLoggerOptions(options: LogOptions) {
   // Other properties are dropped: a PostgreSQL error's `detail` holds row values such as addresses.
-  const serializeError = ({ name, code, message, stack = '' }: FastifyError) => ({
+  const serializeError = ({ name, code, message, stack = '', cause }: FastifyError) => ({
     type: name,
-    code,
+    // fetch() reports why a connection failed only in `cause`.
+    code: code ?? (cause as FastifyError | undefined)?.code,
     message,
     stack,
   });

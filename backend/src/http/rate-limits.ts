@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { endpoints } from '@platazo/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -39,20 +40,33 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
 
 const BUCKET_BY_PATH: Record<string, Bucket> = {
   [endpoints.uploadMedia.path]: 'upload',
+  // A read, but one that loads every row of an account.
+  [endpoints.exportAccountData.path]: 'upload',
   [endpoints.translateReview.path]: 'translation',
   [endpoints.requestSignInCode.path]: 'signInCode',
   [endpoints.createSession.path]: 'signIn',
 };
 
-function getBucket({ method, routeOptions }: FastifyRequest): Bucket {
-  if (routeOptions.config.rateLimitBucket) return routeOptions.config.rateLimitBucket;
-  if (method === 'GET' || method === 'HEAD') return 'read';
-  return BUCKET_BY_PATH[routeOptions.url ?? ''] ?? 'write';
+// A 429 would make a load balancer remove a healthy server.
+const UNLIMITED_PATHS: string[] = [endpoints.checkLiveness.path, endpoints.checkReadiness.path];
+
+function getBucket({ method, routeOptions: { config, url = '' } }: FastifyRequest): Bucket {
+  const isRead = method === 'GET' || method === 'HEAD';
+  return config.rateLimitBucket ?? BUCKET_BY_PATH[url] ?? (isRead ? 'read' : 'write');
+}
+
+/** An IPv6 client controls a whole /64 network, so the network is its key. */
+function getAddressKey({ ip = '' }: FastifyRequest): string {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.IPv6.parse(ip);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : address.parts.slice(0, 4).join(':');
 }
 
 async function consumePoint(limiter: RateLimiterAbstract, subject: string): Promise<void> {
   try {
-    // Hashed, so that the table holds no IP address or user id.
+    // Hashed, so that the table holds no IP address or user id in clear.
     await limiter.consume(hash('sha256', subject));
   } catch (result) {
     if (!(result instanceof RateLimiterRes)) throw result;
@@ -66,13 +80,13 @@ async function consumePoint(limiter: RateLimiterAbstract, subject: string): Prom
   }
 }
 
+/** Must be registered before access control. */
 export function registerRateLimits(app: FastifyInstance, { pool }: AppContext, limits: RateLimits): void {
-  function createLimiter(bucket: string, points: number, windowMinutes: number): RateLimiterAbstract {
-    const options = { keyPrefix: bucket, points, duration: windowMinutes * 60 };
-    // Reads are counted per server, because a shared counter would add a database write to every read.
-    if (bucket === 'read') return new RateLimiterMemory(options);
+  function createSharedLimiter(bucket: string, points: number, windowMinutes: number): RateLimiterAbstract {
     return new RateLimiterPostgres({
-      ...options,
+      keyPrefix: bucket,
+      points,
+      duration: windowMinutes * 60,
       storeClient: pool,
       storeType: 'pool',
       tableName: 'rate_limits',
@@ -81,21 +95,30 @@ export function registerRateLimits(app: FastifyInstance, { pool }: AppContext, l
     });
   }
 
-  const limitersByBucket = new Map(
-    Object.entries(limits).map(([bucket, { perAddress, perMember, windowMinutes }]) => [
+  const { read, ...sharedLimits } = limits;
+  // Counted per server, because a shared counter would add a database write to every read.
+  const readLimiter = new RateLimiterMemory({ points: read.perAddress, duration: read.windowMinutes * 60 });
+  const sharedLimitersByBucket = new Map(
+    Object.entries(sharedLimits).map(([bucket, { perAddress, perMember, windowMinutes }]) => [
       bucket,
       {
-        address: createLimiter(bucket, perAddress, windowMinutes),
-        member: perMember ? createLimiter(bucket, perMember, windowMinutes) : null,
+        address: createSharedLimiter(bucket, perAddress, windowMinutes),
+        member: perMember ? createSharedLimiter(bucket, perMember, windowMinutes) : null,
       },
     ]),
   );
 
+  // Every request counts as a read before its token is looked up, which also bounds invalid tokens.
   app.addHook('onRequest', async (request) => {
-    const limiters = limitersByBucket.get(getBucket(request));
+    if (UNLIMITED_PATHS.includes(request.routeOptions.url ?? '')) return;
+    await consumePoint(readLimiter, getAddressKey(request));
+  });
+
+  app.addHook('preParsing', async (request) => {
+    const limiters = sharedLimitersByBucket.get(getBucket(request));
     if (!limiters || request.is404) return;
     // The member's limit comes first, so that one member cannot use up the limit of a shared address.
     if (limiters.member && request.viewer) await consumePoint(limiters.member, request.viewer.id);
-    await consumePoint(limiters.address, request.ip);
+    await consumePoint(limiters.address, getAddressKey(request));
   });
 }

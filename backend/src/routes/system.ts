@@ -15,8 +15,4 @@ export function registerSystemRoutes(app: FastifyInstance, context: AppContext):
     });
     return HEALTHY;
   });
-
-  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>
-    app.swagger(),
-  );
 }

@@ -31,8 +31,8 @@ export const systemErrors = {
   invalid_input: { status: 400, en: 'The request is not valid.', es: 'La petición no es válida.' },
   invalid_json: {
     status: 400,
-    en: 'The request body is not valid JSON.',
-    es: 'El cuerpo de la petición no es JSON válido.',
+    en: 'The request body is not valid JSON in UTF-8.',
+    es: 'El cuerpo de la petición no es JSON válido en UTF-8.',
   },
   invalid_cursor: {
     status: 400,

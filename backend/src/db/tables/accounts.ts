@@ -8,6 +8,7 @@ export interface AccountTables {
     phone: string | null;
     handle: string | null;
     display_name: Generated<string>;
+    name_words: Generated<string[]>;
     bio: Generated<string>;
     avatar_media_id: string | null;
     language: Language;

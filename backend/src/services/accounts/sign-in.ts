@@ -25,15 +25,19 @@ async function hashCode(code: string, salt: string): Promise<string> {
   return key.toString('hex');
 }
 
-/** Returns the recipient's locked row, creating it or starting a new failure window as needed. */
-async function lockCodeRow(transaction: Transaction, recipient: string): Promise<Row<'sign_in_codes'>> {
+/** Returns the recipient's locked row. Its failure window starts at the first wrong code and lasts a day. */
+async function lockCodeRow(
+  transaction: Transaction,
+  recipient: string,
+): Promise<Row<'sign_in_codes'> | null> {
   const row = await transaction
-    .insertInto('sign_in_codes')
-    .values({ recipient })
-    .onConflict((conflict) => conflict.column('recipient').doUpdateSet({ recipient }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (getElapsedSeconds(row.failure_window_started_at) > SECONDS_PER_DAY) {
+    .selectFrom('sign_in_codes')
+    .selectAll()
+    .where('recipient', '=', recipient)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!row) return null;
+  if (row.daily_failure_count === 0 || getElapsedSeconds(row.failure_window_started_at) > SECONDS_PER_DAY) {
     return { ...row, daily_failure_count: 0, failure_window_started_at: new Date() };
   }
   if (row.daily_failure_count >= SIGN_IN_CODE.maxDailyFailures) throw new ApiError('too_many_wrong_codes');
@@ -47,17 +51,25 @@ async function updateCodeRow(
   await db.updateTable('sign_in_codes').set(row).where('recipient', '=', row.recipient).execute();
 }
 
+function assertResendAllowed(sentAt: Date): void {
+  const retryAfterSeconds = Math.ceil(SIGN_IN_CODE.resendDelaySeconds - getElapsedSeconds(sentAt));
+  if (retryAfterSeconds > 0) throw new ApiError('resend_too_soon', { retryAfterSeconds });
+}
+
 async function issueCode(db: Database, recipient: string): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE.digitCount)).padStart(SIGN_IN_CODE.digitCount, '0');
   const salt = randomBytes(16).toString('hex');
   const codeHash = await hashCode(code, salt);
   await runTransaction(db, async (transaction) => {
+    await transaction
+      .insertInto('sign_in_codes')
+      .values({ recipient })
+      .onConflict((conflict) => conflict.column('recipient').doUpdateSet({ recipient }))
+      .execute();
     const row = await lockCodeRow(transaction, recipient);
-    const retryAfterSeconds = Math.ceil(SIGN_IN_CODE.resendDelaySeconds - getElapsedSeconds(row.sent_at));
-    if (row.code_hash !== null && retryAfterSeconds > 0)
-      throw new ApiError('resend_too_soon', { retryAfterSeconds });
+    if (row?.code_hash) assertResendAllowed(row.sent_at);
     await updateCodeRow(transaction, {
-      ...row,
+      recipient,
       code_hash: codeHash,
       code_salt: salt,
       sent_at: new Date(),
@@ -88,15 +100,15 @@ export async function sendSignInCode(
 }
 
 /** Returns an error code instead of throwing, so that the failure counts are committed. */
-async function consumeCode(
+async function findCodeError(
   transaction: Transaction,
   recipient: string,
   code: string,
 ): Promise<ErrorCode | null> {
   const row = await lockCodeRow(transaction, recipient);
+  if (!row?.code_hash || !row.code_salt) return 'expired_code';
   const isExpired = getElapsedSeconds(row.sent_at) > SIGN_IN_CODE.lifetimeMinutes * 60;
-  if (!row.code_hash || !row.code_salt || isExpired || row.attempt_count >= SIGN_IN_CODE.maxAttempts)
-    return 'expired_code';
+  if (isExpired || row.attempt_count >= SIGN_IN_CODE.maxAttempts) return 'expired_code';
 
   if ((await hashCode(code, row.code_salt)) !== row.code_hash) {
     await updateCodeRow(transaction, {
@@ -106,8 +118,18 @@ async function consumeCode(
     });
     return 'wrong_code';
   }
-  await updateCodeRow(transaction, { recipient, code_hash: null });
   return null;
+}
+
+/** Fails and counts attempts like `signIn`, but leaves a correct code usable and creates no account. */
+export async function checkSignInCode(
+  { db }: AppContext,
+  { code, ...contact }: Contact & { code: string },
+): Promise<void> {
+  const errorCode = await runTransaction(db, (transaction) =>
+    findCodeError(transaction, getRecipient(contact), code),
+  );
+  if (errorCode) throw new ApiError(errorCode);
 }
 
 export async function signIn(
@@ -115,9 +137,12 @@ export async function signIn(
   { code, ...contact }: Contact & { code: string },
   language: Language,
 ): Promise<{ token: string; userId: string }> {
-  const errorCode = await runTransaction(db, (transaction) =>
-    consumeCode(transaction, getRecipient(contact), code),
-  );
+  const recipient = getRecipient(contact);
+  const errorCode = await runTransaction(db, async (transaction) => {
+    const codeError = await findCodeError(transaction, recipient, code);
+    if (!codeError) await updateCodeRow(transaction, { recipient, code_hash: null });
+    return codeError;
+  });
   if (errorCode) throw new ApiError(errorCode);
 
   const user = await db
