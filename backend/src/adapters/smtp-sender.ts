@@ -8,6 +8,12 @@ interface SmtpError {
   code?: string;
   command?: string;
   responseCode?: number;
+  response?: string;
+}
+
+/** Status 530 and enhanced status 5.7.x mean that this server may not relay, which the user cannot fix. */
+function isRecipientRejected({ command, responseCode = 0, response = '' }: SmtpError): boolean {
+  return command === 'RCPT TO' && responseCode >= 500 && !/^(530|\d{3}[ -]5\.7\.)/.test(response);
 }
 
 export function createSmtpSender({ url, from }: { url: string; from: string }): MessageSender {
@@ -22,8 +28,8 @@ export function createSmtpSender({ url, from }: { url: string; from: string }): 
         await transport.sendMail({ from, ...message });
         return 'sent';
       } catch (error) {
-        const { code, command, responseCode = 0 } = error as SmtpError;
-        if (command === 'RCPT TO' && responseCode >= 500) return 'recipient_rejected';
+        if (isRecipientRejected(error as SmtpError)) return 'recipient_rejected';
+        const { code, command, responseCode } = error as SmtpError;
         // The original error is dropped because its message can quote the recipient.
         throw new Error(`SMTP delivery failed: code=${code} command=${command} responseCode=${responseCode}`);
       }
