@@ -8,6 +8,7 @@ import type { Row } from './tables';
 import {
   buildPhotoUrl,
   buildUserSummary,
+  existsPerRow,
   isNotBlocked,
   selectUserSummary,
   type UserSummaryRow,
@@ -71,6 +72,10 @@ export async function loadReviews(
   reviewIds: string[],
 ): Promise<Review[]> {
   if (reviewIds.length === 0) return [];
+  const viewerLike = sql`select from likes where user_id = ${viewerId} and review_id = reviews.id`;
+  const viewerListWithDish = sql`
+    select from lists where owner_id = ${viewerId}
+      and ${existsPerRow(sql`select from list_items where list_id = lists.id and dish_id = reviews.dish_id`)}`;
   const rows = await queryPrepared(
     context,
     sql<ReviewCardRow>`
@@ -78,11 +83,7 @@ export async function loadReviews(
       reviews.price_cents, reviews.currency, reviews.portion, reviews.verdict, reviews.note, reviews.lang,
       reviews.cuisine, reviews.diet_tags, reviews.denied_diet_tags, reviews.like_count, reviews.created_at,
       reviews.edited_at, ${PLACE_JSON} as place, ${selectUserSummary(viewerId)},
-      exists(select from likes where user_id = ${viewerId} and review_id = reviews.id) as is_liked,
-      exists(
-        select from list_items join lists on lists.id = list_items.list_id
-        where lists.owner_id = ${viewerId} and list_items.dish_id = reviews.dish_id
-      ) as is_dish_saved
+      ${existsPerRow(viewerLike)} as is_liked, ${existsPerRow(viewerListWithDish)} as is_dish_saved
     from unnest(${reviewIds}::uuid[]) with ordinality as requested (id, position)
     join reviews on reviews.id = requested.id
     join dishes on dishes.id = reviews.dish_id

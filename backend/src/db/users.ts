@@ -1,5 +1,5 @@
 import type { UserSummary } from '@platazo/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../context';
 import { ApiError, requireFound } from '../errors';
 import { queryPrepared, type Transaction } from './connection';
@@ -22,9 +22,21 @@ export function isUserVisible(viewerId: string | null) {
     and (not users.is_hidden or users.id = ${viewerId}) and ${isNotBlocked(viewerId, 'users.id')}`;
 }
 
+/**
+ * An EXISTS that runs once per row. Without OFFSET 0, the planner may hash all of the viewer's follows,
+ * likes or list items to answer it for one page.
+ */
+export function existsPerRow(subquery: RawBuilder<unknown>) {
+  return sql<boolean>`exists(${subquery} offset 0)`;
+}
+
+function selectFollow(viewerId: string, userIdColumn: string) {
+  return sql`select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)}`;
+}
+
 export function isFollowedBy(viewerId: string | null, userIdColumn: string) {
   if (viewerId === null) return sql<boolean>`false`;
-  return sql<boolean>`exists(select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)})`;
+  return sql<boolean>`exists(${selectFollow(viewerId, userIdColumn)})`;
 }
 
 export interface UserSummaryRow {
@@ -36,8 +48,9 @@ export interface UserSummaryRow {
 }
 
 export function selectUserSummary(viewerId: string | null) {
+  const isFollowed = viewerId === null ? sql`false` : existsPerRow(selectFollow(viewerId, 'users.id'));
   return sql`users.id as user_id, users.handle, users.display_name, users.avatar_media_id,
-    ${isFollowedBy(viewerId, 'users.id')} as is_followed`;
+    ${isFollowed} as is_followed`;
 }
 
 export function buildUserSummary(context: AppContext, row: UserSummaryRow): UserSummary {
@@ -82,7 +95,7 @@ export async function requireVisibleUser(
 
 /**
  * Serializes the writes of one user, and makes them wait for a concurrent hide or removal of the account.
- * Lock order everywhere: users, then places, each by id.
+ * Lock order everywhere: users, then places, each by id, then reviews and counters.
  */
 export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
   const user = await transaction

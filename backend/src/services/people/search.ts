@@ -7,6 +7,8 @@ import { buildUserSummary, isUserVisible, selectUserSummary, type UserSummaryRow
 const RESULT_COUNT = 20;
 /** Bounds the ranking work of a short prefix that matches many users. */
 const CANDIDATE_COUNT = 100;
+/** The viewer's latest followees are always candidates. */
+const FOLLOWEE_COUNT = 300;
 /** In code points. Combining marks could otherwise exceed the size limit of a tsvector lexeme. */
 const MAX_WORD_LENGTH = 100;
 
@@ -42,6 +44,10 @@ export async function searchUsers(
         order by compact_handle(handle) collate "C" limit ${sql.lit(RESULT_COUNT)}
       )
       union all (select id from word_matches limit ${sql.lit(CANDIDATE_COUNT)})
+      union all (
+        select (select id from users where id = followee_id and (${matchesWords}) is true)
+        from follows where follower_id = ${viewerId} order by created_at desc limit ${sql.lit(FOLLOWEE_COUNT)}
+      )
     ))
     order by handle = ${exactHandle} desc, is_followed desc, follower_count desc, handle
     limit ${sql.lit(RESULT_COUNT)}`,
