@@ -2,10 +2,10 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import type { Language } from '@platazo/contract';
-import type { Translator } from '../context';
+import type { TranslationRequest, Translator } from '../context';
 import { correctSource, correctTranslation, polishSentence } from './apertium/corrections';
-import { applyGlossary } from './apertium/substitutions';
 import { insertProxies } from './apertium/proxies';
+import { applyGlossary } from './apertium/substitutions';
 
 const PROCESS_TIMEOUT_MS = 8000;
 const MODE_BY_SOURCE_LANGUAGE: Record<Language, string> = { es: 'spa-eng', en: 'eng-spa' };
@@ -42,29 +42,29 @@ async function runApertium(input: string, mode: string): Promise<string> {
   return output;
 }
 
-async function translateSentences(sentences: string[], sourceLanguage: Language): Promise<string[]> {
-  const output = await runApertium(
-    sentences.join(SENTENCE_SEPARATOR),
-    MODE_BY_SOURCE_LANGUAGE[sourceLanguage],
-  );
+async function translateSentences(
+  sentences: string[],
+  { sourceLanguage, targetLanguage }: TranslationRequest,
+): Promise<string[]> {
+  const sources = sentences.map((sentence) => correctSource(sentence, sourceLanguage));
+  const output = await runApertium(sources.join(SENTENCE_SEPARATOR), MODE_BY_SOURCE_LANGUAGE[sourceLanguage]);
   const translations = output.split(SENTENCE_SEPARATOR);
-  if (translations.length !== sentences.length) {
-    throw new Error(`apertium returned ${translations.length} sentences for ${sentences.length}`);
+  if (translations.length !== sources.length) {
+    throw new Error(`apertium returned ${translations.length} sentences for ${sources.length}`);
   }
-  return translations;
+  return sources.map((source, index) => correctTranslation(translations[index] ?? '', source, targetLanguage));
 }
 
+/** Apertium handles the grammar, and our glossary the food words and idioms. See docs/translation.md. */
 export function createApertiumTranslator(): Translator {
   return {
     async translate(request) {
-      const { sourceLanguage, targetLanguage } = request;
-      const proxies = insertProxies(applyGlossary(request), request);
-      const sentences = (proxies.text.match(SENTENCE) ?? []).map((text) =>
-        correctSource(text, sourceLanguage),
+      const { text, restoreProxies } = insertProxies(applyGlossary(request), request);
+      const sentences = restoreProxies(await translateSentences(text.match(SENTENCE) ?? [], request));
+      const translation = text.replace(SENTENCE, () =>
+        polishSentence(sentences.shift() ?? '', request.targetLanguage),
       );
-      const translations = await translateSentences(sentences, sourceLanguage);
-      const restored = proxies.restore(translations.map((text) => correctTranslation(text, targetLanguage)));
-      return proxies.text.replace(SENTENCE, () => polishSentence(restored.shift() ?? '', targetLanguage));
+      return /\p{Ll}/u.test(request.text) ? translation : translation.toUpperCase();
     },
   };
 }

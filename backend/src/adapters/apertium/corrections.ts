@@ -1,66 +1,69 @@
 import type { Language } from '@platazo/contract';
 import { buildProxyPattern } from './proxies';
 
-type Correction = [pattern: string, replacement: string | ((match: string, ...groups: string[]) => string)];
+type Corrections = Record<Language, [pattern: string, replacement: string][]>;
 
 const ES_NOUN = buildProxyPattern(['m', 'f'], 'es');
 const ES_STATE = buildProxyPattern(['state'], 'es');
 const ES_ADJECTIVE = buildProxyPattern(['state', 'quality'], 'es');
 const ES_ADVERBS =
-  '(?:(?:algo|bastante|bien|demasiado|más|muy|nada|no|siempre|tan|también|un poco|\\S+mente) )*';
+  '(?:(?:algo|bastante|bien|demasiado|más|muy|no|siempre|tan|también|un poco|\\p{L}+mente) )*';
+const ES_NEXT_IN_SERIES = `,? (?:y |pero |ni )?${ES_ADVERBS}`;
 const EN_NOUN = buildProxyPattern(['m', 'f'], 'en');
 const EN_ADJECTIVE = buildProxyPattern(['state', 'quality'], 'en');
+const PRICE = '(?:[$€£] ?\\d|[\\d.,]+ ?(?:[$€£]|euro))';
 
-const ESTAR_BY_SER = { es: 'está', son: 'están', 'era|fue': 'estaba', 'eran|fueron': 'estaban' };
-
-/** Rewrites of source text that Apertium would misread. Proxies are in place. */
-const SOURCE_CORRECTIONS: Record<Language, Correction[]> = {
+/** Rewrites of source text that Apertium would misread. It copies a word of the other language unchanged. */
+const SOURCE_CORRECTIONS: Corrections = {
   es: [
     [`\\besta (?=${ES_ADVERBS}${ES_ADJECTIVE}(?! ${ES_NOUN}))`, 'está '],
     [`(?<=^¡*)qu[eé] (?=${ES_ADJECTIVE})`, 'tan '],
     [`\\bbien (?=${ES_ADJECTIVE})`, 'muy '],
-    [`\\bnada (?=${ES_ADJECTIVE})`, 'no '],
+    [`(?<=, |y |pero )nada (?=${ES_STATE})`, 'no '],
     [`\\balgo (?=${ES_STATE})`, 'un poco '],
+    // In "pasta y pan sin gluten", Apertium would apply the adjective to both nouns.
+    [`(?<=${ES_NOUN}) y (?=${ES_NOUN} ${ES_ADJECTIVE})`, ' and '],
   ],
   en: [
     [`(?<=^|, |but |and )no (?=${EN_NOUN})`, 'without '],
     [`\\b(?:so|super|real) (?=${EN_ADJECTIVE}(?! that))`, 'very '],
     [`\\bpretty (?=${EN_ADJECTIVE})`, 'quite '],
+    ['(?<=^|, |so )(?:get|order|ask for|go for) (?=the |an? |some )', 'pide '],
+    ['(?<=^|, |so )try (?=the |an? |some )', 'prueba '],
+    [`(?<=${EN_ADJECTIVE} ${EN_NOUN}) and (?=${EN_NOUN})`, ' y '],
   ],
 };
 
-/** Repairs of Apertium's systematic mistakes. Proxies are still in place. */
-const TRANSLATION_CORRECTIONS: Record<Language, Correction[]> = {
+/** Repairs of Apertium's systematic mistakes, made while the proxies are in place. */
+const TRANSLATION_CORRECTIONS: Corrections = {
   es: [
-    ...Object.entries(ESTAR_BY_SER).map(([ser, estar]): Correction => [
-      `(?<!\\S)(?:${ser})(?= ${ES_ADVERBS}${ES_STATE})`,
-      estar,
-    ]),
-    [
-      `(${ES_NOUN}(?: de ${ES_NOUN}| ${ES_ADJECTIVE})*) ((?:mejor|peor)(?:es)?)\\b(?! que (?:el|la|los|las) )`,
-      '$2 $1',
-    ],
+    [`(?<!\\S)es(?= ${ES_ADVERBS}${ES_STATE})`, 'está'],
+    [`\\bson(?= ${ES_ADVERBS}${ES_STATE})`, 'están'],
+    [`\\b(?:era|fue)(?= ${ES_ADVERBS}${ES_STATE})`, 'estaba'],
+    [`\\b(?:eran|fueron)(?= ${ES_ADVERBS}${ES_STATE})`, 'estaban'],
+    [`(${ES_NOUN}(?: de ${ES_NOUN}| ${ES_ADJECTIVE})*) ((?:mejor|peor)(?:es)?)\\b(?! que)`, '$2 $1'],
     // Apertium makes only the first adjective of a series agree with the noun.
-    [
-      `${ES_ADJECTIVE}(?<=ic(as?|os))(?:(?:,|,? y|,? pero|,? ni)? ${ES_ADVERBS}${ES_ADJECTIVE})+`,
-      (series, ending) => series.replace(/ico\b/g, `ic${ending}`),
-    ],
-    [`(?<=\\b(?:no|sin) [^.,;]*)\\bo(?= ${ES_NOUN})`, 'ni'],
+    [`(?<=${ES_ADJECTIVE}(?<=ic(as?|os))(?:${ES_NEXT_IN_SERIES}\\p{L}+ico?)+)(?<=ic)o\\b`, '$1'],
+    [`(?<=\\b(?:no|sin) [^.;]*)\\bo(?= ${ES_NOUN})`, 'ni'],
+    ['\\buno(?= de las )', 'una'],
     ['\\bvuestr[oa](s?)\\b', 'tu$1'],
+    [`\\b(?:en|para)(?= ${PRICE})`, 'por'],
   ],
   en: [
     [`\\bno (?=(?:very |too )?${EN_ADJECTIVE}(?! ${EN_NOUN}))`, 'not '],
     [`(${EN_NOUN}) (very ${EN_ADJECTIVE})`, '$2 $1'],
+    ['(?<=\\b(?:not|no|without) .*)\\bneither\\b', 'or'],
+    [`\\bby(?= ${PRICE})`, 'for'],
   ],
 };
 
 /** Spelling rules that depend on the words that replaced the proxies. */
-const FINAL_CORRECTIONS: Record<Language, Correction[]> = {
+const FINAL_CORRECTIONS: Corrections = {
   es: [
     ['(?<= )y(?= h?i[^aeo])', 'e'],
     ['(?<= )o(?= h?o)', 'u'],
-    ['^[^¡]*\\p{L}[^¡]*!$', '¡$&'],
-    ['^[^¿]*\\p{L}[^¿]*\\?$', '¿$&'],
+    ['^(?=.*\\p{L})[^¡]*!$', '¡$&'],
+    ['^(?=.*\\p{L})[^¿]*\\?$', '¿$&'],
   ],
   en: [
     ['(?<!\\S)(a)(?= (?:[aei]|o(?!ne)|un(?!i)))', '$1n'],
@@ -69,28 +72,41 @@ const FINAL_CORRECTIONS: Record<Language, Correction[]> = {
   ],
 };
 
-function applyCorrections(sentence: string, corrections: Correction[]): string {
-  return corrections.reduce((text, [pattern, replacement]) => {
-    const expression = new RegExp(pattern, 'giu');
-    // The branches select different overloads of replace().
-    return typeof replacement === 'string'
-      ? text.replace(expression, replacement)
-      : text.replace(expression, replacement);
-  }, sentence);
+const CAPITALIZED_WORD = /(?<!\p{L})(?!I\b)\p{Lu}/gu;
+// A link, a mail address, a mention or a hashtag keeps its case.
+const SENTENCE_INITIAL = /(?<=^[^\p{L}\p{N}@#]*)\p{Ll}(?!\S*(?:@|:\/\/)|ww\.)/u;
+
+function applyCorrections(sentence: string, corrections: Corrections[Language]): string {
+  return corrections.reduce(
+    (text, [pattern, replacement]) => text.replace(new RegExp(pattern, 'giu'), replacement),
+    sentence,
+  );
+}
+
+/** Apertium capitalizes the first word that it knows, even in the middle of a sentence. */
+function removeAddedCapital(translation: string, sourceSentence: string): string {
+  const countCapitals = (text: string) => text.match(CAPITALIZED_WORD)?.length ?? 0;
+  if (countCapitals(translation) <= countCapitals(sourceSentence)) return translation;
+  return translation.replace(new RegExp(CAPITALIZED_WORD, 'u'), (letter) => letter.toLowerCase());
 }
 
 export function correctSource(sentence: string, sourceLanguage: Language): string {
   return applyCorrections(sentence, SOURCE_CORRECTIONS[sourceLanguage]);
 }
 
-export function correctTranslation(sentence: string, targetLanguage: Language): string {
-  const trimmedSentence = sentence.replace(/ +(?=[ ,.!?]|$)|^ +/g, '');
-  return applyCorrections(trimmedSentence, TRANSLATION_CORRECTIONS[targetLanguage]);
+export function correctTranslation(
+  translation: string,
+  sourceSentence: string,
+  targetLanguage: Language,
+): string {
+  const withoutStraySpaces = translation.replace(/ +(?=[ ,.!?])/g, '').trim();
+  return applyCorrections(
+    removeAddedCapital(withoutStraySpaces, sourceSentence),
+    TRANSLATION_CORRECTIONS[targetLanguage],
+  );
 }
 
 export function polishSentence(sentence: string, targetLanguage: Language): string {
-  return applyCorrections(sentence, FINAL_CORRECTIONS[targetLanguage]).replace(
-    /(?<=^[^\p{L}\p{N}@#]*)\p{Ll}(?!\S*(?:@|:\/\/)|ww\.)/u,
-    (letter) => letter.toUpperCase(),
-  );
+  const correctedSentence = applyCorrections(sentence, FINAL_CORRECTIONS[targetLanguage]);
+  return correctedSentence.replace(SENTENCE_INITIAL, (letter) => letter.toUpperCase());
 }

@@ -1,14 +1,8 @@
 import type { Language, LocalizedText } from '@platazo/contract';
 import type { TranslationRequest } from '../../context';
+import { isAdjective, listForms, ROLES, type Role } from '../../services/language/glossary';
+import { pluralize } from '../../services/language/inflection';
 import { PLACEHOLDER_PREFIX } from '../../services/language/protected-text';
-import { feminize, pluralize } from './inflection';
-
-/**
- * `m` and `f` are nouns by Spanish gender. `state` and `quality` are adjectives that take "estar" and "ser".
- * A `phrase` takes no part in the grammar of its sentence.
- */
-export const ROLES = ['m', 'f', 'state', 'quality', 'phrase'] as const;
-export type Role = (typeof ROLES)[number];
 
 /** Text that we translate ourselves. */
 export interface Substitution {
@@ -39,16 +33,6 @@ export const PROXY_WORDS: Record<Role, LocalizedText[]> = {
   phrase: [...'abcd'].map((letter) => ({ es: PLACEHOLDER_PREFIX + letter, en: PLACEHOLDER_PREFIX + letter })),
 };
 
-export const isNoun = (role: string) => role === 'm' || role === 'f';
-export const isAdjective = (role: string) => role === 'state' || role === 'quality';
-
-/** Lists the singular and plural of a noun, and the four forms of a Spanish adjective, in a fixed order. */
-export function listForms(text: string, role: Role, language: Language): string[] {
-  if (isNoun(role)) return [text, pluralize(text, language)];
-  if (!isAdjective(role) || language === 'en') return [text];
-  return [text, feminize(text)].flatMap((form) => [form, pluralize(form, language)]);
-}
-
 /** Returns a regular expression source that matches every form of the proxies of `roles`. */
 export function buildProxyPattern(roles: readonly Role[], language: Language): string {
   const forms = roles.flatMap((role) =>
@@ -57,7 +41,7 @@ export function buildProxyPattern(roles: readonly Role[], language: Language): s
   return `\\b(?:${forms.join('|')})\\b`;
 }
 
-/** Joins `pieces` into source text. `restore` swaps the proxies of its translated sentences for their text. */
+/** Joins `pieces` into source text. `restoreProxies` swaps the proxies of its translated sentences for their text. */
 export function insertProxies(
   pieces: (string | Substitution)[],
   { sourceLanguage, targetLanguage }: TranslationRequest,
@@ -81,7 +65,7 @@ export function insertProxies(
     return listForms(text, role, targetLanguage)[proxyForms.indexOf(proxy.toLowerCase())] ?? text;
   }
 
-  function restore(sentences: string[]): string[] {
+  function restoreProxies(sentences: string[]): string[] {
     const proxyPattern = new RegExp(buildProxyPattern(ROLES, targetLanguage), 'gi');
     const restoredSentences = sentences.map((sentence) => sentence.replace(proxyPattern, resolveProxy));
     // A lost word could be an allergen, so no translation is better than an incomplete one.
@@ -90,5 +74,5 @@ export function insertProxies(
   }
 
   const text = pieces.map((piece) => (typeof piece === 'string' ? piece : assignProxy(piece))).join('');
-  return { text, restore };
+  return { text, restoreProxies };
 }

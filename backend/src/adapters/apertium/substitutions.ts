@@ -3,8 +3,8 @@ import type { TranslationRequest } from '../../context';
 import { segmentByLexicon } from '../../services/language/lexicon';
 import { splitProtectedText } from '../../services/language/protected-text';
 import { tokenize } from '../../services/language/tokens';
-import { findGlossaryEntry, type GlossaryEntry } from './glossary';
-import { isPlural } from './inflection';
+import { findGlossaryEntry, type GlossaryEntry } from './glossary-index';
+import { isPlural } from '../../services/language/inflection';
 
 /** A string is left to Apertium. */
 type Piece = string | GlossaryEntry;

@@ -10,9 +10,10 @@ const STOP_WORDS = new Set(
 /** Words that the suffix rules would reduce wrongly, or merge with another food (pastis, pasty). */
 const IRREGULAR_STEMS = new Map(
   Object.entries({
-    anises: 'ani',
+    altramuces: 'altramuz',
     arroces: 'arroz',
     bares: 'bar',
+    boles: 'bol',
     calves: 'calf',
     codornices: 'codorniz',
     coles: 'col',

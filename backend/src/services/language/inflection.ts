@@ -4,7 +4,7 @@ import { foldText, type Language } from '@platazo/contract';
 const COMPLEMENT_START = /(?:^| )(?:a|al|con|de|del|en|para|sin|y|and|of|on) /;
 const SPANISH_ADVERBS = new Set(['bien', 'demasiado', 'mal', 'muy', 'nada', 'poco', 'recién']);
 const ENGLISH_INVARIANT_NOUN =
-  /(?:fish|bass|bream|cod|hake|mackerel|mullet|octopus|salmon|seafood|squid|trout|tuna|asparagus|chard|corn|garlic|hummus|toast|[^l]i|belly|crackling)$/;
+  /(?:fish|bass|bream|cod|hake|mackerel|mullet|salmon|seafood|squid|trout|tuna|chard|corn|garlic|us|toast|[^l]i|belly|crackling)$/;
 
 function splitAtComplement(phrase: string): [head: string, complement: string] {
   const index = COMPLEMENT_START.exec(phrase)?.index ?? phrase.length;

@@ -1,9 +1,8 @@
-import { foldText, LANGUAGES, type Language } from '@platazo/contract';
-import { z } from 'zod';
-import { createOptionalCell, listCell, readDataFile } from '../../services/language/data-files';
+import { foldText, type Language } from '@platazo/contract';
+import { GLOSSARY_ROWS, isNoun, listForms, ROLES, type Role } from '../../services/language/glossary';
+import { isPlural, pluralize } from '../../services/language/inflection';
 import { CONCEPTS } from '../../services/language/lexicon';
-import { isPlural, pluralize } from './inflection';
-import { isNoun, listForms, PROXY_WORDS, ROLES, type Substitution } from './proxies';
+import { PROXY_WORDS, type Substitution } from './proxies';
 
 export interface GlossaryEntry extends Substitution {
   /** Of a food: the form that it takes in front of another English noun, as in "prawn croquettes". */
@@ -13,21 +12,12 @@ export interface GlossaryEntry extends Substitution {
 /** A string is a source-language synonym that Apertium translates better. */
 type Glossary = Map<string, GlossaryEntry | string>;
 
-const glossaryRow = z.object({
-  from: createOptionalCell(LANGUAGES),
-  role: z.enum([...ROLES, 'synonym']),
-  es: listCell,
-  en: listCell,
-});
-
 interface Rule {
-  role: z.infer<typeof glossaryRow>['role'];
+  role: Role | 'synonym';
   sourceTerms: string[];
   replacement: string;
   isFood?: boolean;
 }
-
-const GLOSSARY_ROWS = readDataFile('lexicon-glossary.tsv', glossaryRow);
 
 /** Earlier rules win. */
 function listRules(source: Language, target: Language): Rule[] {
@@ -42,6 +32,14 @@ function listRules(source: Language, target: Language): Rule[] {
     replacement: terms[target][0]?.text ?? '',
     isFood: gender !== null,
   }));
+  // "Sesame-free" must never read as "free sesame".
+  const exclusionRules = lexiconRules
+    .filter(({ isFood }) => isFood && source === 'en')
+    .map(({ sourceTerms, replacement }): Rule => ({
+      role: 'quality',
+      sourceTerms: sourceTerms.map((term) => `${term} free`),
+      replacement: `sin ${replacement}`,
+    }));
   // An author's own "guitar", in either language, must not be taken for a proxy.
   const proxyRules = ROLES.flatMap((role) =>
     PROXY_WORDS[role].map((word): Rule => ({
@@ -50,7 +48,7 @@ function listRules(source: Language, target: Language): Rule[] {
       replacement: word[target],
     })),
   );
-  return [...glossaryRules, ...lexiconRules, ...proxyRules];
+  return [...glossaryRules, ...lexiconRules, ...exclusionRules, ...proxyRules];
 }
 
 function normalizeKey(phrase: string): string {
@@ -68,7 +66,7 @@ function buildGlossary(source: Language, target: Language): Glossary {
   const glossary: Glossary = new Map();
   for (const rule of listRules(source, target)) {
     for (const term of rule.sourceTerms) {
-      for (const form of rule.role === 'synonym' ? [term] : listForms(term, rule.role, source)) {
+      for (const form of listForms(term, rule.role, source)) {
         // Authors leave out accents, but "te" is not "té", and a capitalized term is a proper name.
         const spellings = form.length > 2 && form === form.toLowerCase() ? [form, foldText(form)] : [form];
         const newKeys = spellings.map(normalizeKey).filter((key) => !glossary.has(key));
