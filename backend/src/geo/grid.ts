@@ -1,11 +1,21 @@
 import { computeDistanceKm, convertToRadians, EARTH_RADIUS_KM, type Position } from '@platazo/contract';
 
-export interface GridCell {
-  id: number;
+/** `west` must not exceed `east`; either may lie beyond ±180 to cross the antimeridian. */
+export interface Bounds {
   south: number;
   north: number;
   west: number;
   east: number;
+}
+
+export interface GridCell extends Bounds {
+  id: number;
+}
+
+/** Cells with consecutive ids. */
+export interface CellRange extends Bounds {
+  firstId: number;
+  lastId: number;
 }
 
 export interface NearbyCell {
@@ -17,10 +27,13 @@ export interface NearbyCell {
 // Keeps minDistanceKm a lower bound despite floating-point rounding.
 const DISTANCE_TOLERANCE_KM = 1e-6;
 
-const convertToDegrees = (radians: number) => (radians * 180) / Math.PI;
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+const MAX_RANGE_COUNT = 150;
 
-function computeMinDistanceKm(center: Position, cell: GridCell): number {
+export const convertToDegrees = (radians: number) => (radians * 180) / Math.PI;
+export const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+
+/** Returns a lower bound of the distance to any point of `cell`, which must not cross the antimeridian. */
+export function computeMinDistanceKm(center: Position, cell: Bounds): number {
   const isWithinColumn = center.lng >= cell.west && center.lng <= cell.east;
   const distances = (isWithinColumn ? [center.lng] : [cell.west, cell.east]).map((lng) => {
     const centerLat = convertToRadians(center.lat);
@@ -35,6 +48,21 @@ function computeMinDistanceKm(center: Position, cell: GridCell): number {
     });
   });
   return Math.max(0, Math.min(...distances) - DISTANCE_TOLERANCE_KM);
+}
+
+export function computeCircleBounds(center: Position, radiusKm: number): Bounds {
+  const angle = radiusKm / EARTH_RADIUS_KM;
+  const latSpan = convertToDegrees(angle);
+  const containsPole = Math.abs(center.lat) + latSpan >= 90;
+  const lngSpan = containsPole
+    ? 180
+    : convertToDegrees(Math.asin(Math.min(1, Math.sin(angle) / Math.cos(convertToRadians(center.lat)))));
+  return {
+    south: center.lat - latSpan,
+    north: center.lat + latSpan,
+    west: center.lng - lngSpan,
+    east: center.lng + lngSpan,
+  };
 }
 
 /** A grid of roughly square cells. Rows have fewer columns towards the poles, so cell counts stay bounded. */
@@ -56,47 +84,69 @@ export function createGrid(cellSizeDegrees: number) {
     return row * maxColumnCount + (getColumn(lng, columnCount) % columnCount);
   }
 
-  /** `west` must not exceed `east`; either may lie beyond ±180 to cross the antimeridian. */
-  function listCellsInBounds({ south, north, west, east }: Omit<GridCell, 'id'>): GridCell[] {
-    const cells: GridCell[] = [];
+  function buildRange(row: number, firstColumn: number, lastColumn: number): CellRange {
+    const columnCount = countColumns(row);
+    return {
+      firstId: row * maxColumnCount + firstColumn,
+      lastId: row * maxColumnCount + lastColumn,
+      south: row * cellSizeDegrees - 90,
+      north: Math.min(90, (row + 1) * cellSizeDegrees - 90),
+      west: (firstColumn / columnCount) * 360 - 180,
+      east: ((lastColumn + 1) / columnCount) * 360 - 180,
+    };
+  }
+
+  /** Covers `bounds` with ranges of at most `maxLength` cells, each within one row. */
+  function listRowRanges({ south, north, west, east }: Bounds, maxLength: number): CellRange[] {
+    const ranges: CellRange[] = [];
     for (let row = getRow(south); row <= getRow(north); row += 1) {
       const columnCount = countColumns(row);
       const firstColumn = getColumn(west, columnCount);
       const cellCount = Math.min(columnCount, getColumn(east, columnCount) - firstColumn + 1);
-      for (let offset = 0; offset < cellCount; offset += 1) {
+      for (let offset = 0; offset < cellCount;) {
         const column = (firstColumn + offset + columnCount) % columnCount;
-        cells.push({
-          id: row * maxColumnCount + column,
-          south: row * cellSizeDegrees - 90,
-          north: Math.min(90, (row + 1) * cellSizeDegrees - 90),
-          west: (column / columnCount) * 360 - 180,
-          east: ((column + 1) / columnCount) * 360 - 180,
-        });
+        const length = Math.min(maxLength, cellCount - offset, columnCount - column);
+        ranges.push(buildRange(row, column, column + length - 1));
+        offset += length;
       }
     }
-    return cells;
+    return ranges;
+  }
+
+  function listCellsInBounds(bounds: Bounds): GridCell[] {
+    return listRowRanges(bounds, 1).map(({ firstId, south, north, west, east }) => ({
+      id: firstId,
+      south,
+      north,
+      west,
+      east,
+    }));
+  }
+
+  /**
+   * Covers `bounds` with a bounded number of disjoint ranges: one per cell for small bounds, one per row
+   * for larger ones, and one band around the globe for the largest.
+   */
+  function listCellRanges(bounds: Bounds): CellRange[] {
+    const [southRow, northRow] = [getRow(bounds.south), getRow(bounds.north)];
+    if (northRow - southRow >= MAX_RANGE_COUNT) {
+      const { lastId, north, east } = buildRange(northRow, 0, countColumns(northRow) - 1);
+      return [{ ...buildRange(southRow, 0, 0), lastId, north, east }];
+    }
+    const rowRanges = listRowRanges(bounds, Infinity);
+    const cellCount = rowRanges.reduce((sum, range) => sum + range.lastId - range.firstId + 1, 0);
+    return cellCount > MAX_RANGE_COUNT ? rowRanges : listRowRanges(bounds, 1);
   }
 
   /** Returns the cells that intersect the circle, nearest first. */
   function listCellsInCircle(center: Position, radiusKm: number): NearbyCell[] {
-    const angle = radiusKm / EARTH_RADIUS_KM;
-    const latSpan = convertToDegrees(angle);
-    const containsPole = Math.abs(center.lat) + latSpan >= 90;
-    const lngSpan = containsPole
-      ? 180
-      : convertToDegrees(Math.asin(Math.min(1, Math.sin(angle) / Math.cos(convertToRadians(center.lat)))));
-    return listCellsInBounds({
-      south: center.lat - latSpan,
-      north: center.lat + latSpan,
-      west: center.lng - lngSpan,
-      east: center.lng + lngSpan,
-    })
+    return listCellsInBounds(computeCircleBounds(center, radiusKm))
       .map((cell) => ({ id: cell.id, minDistanceKm: computeMinDistanceKm(center, cell) }))
       .filter((cell) => cell.minDistanceKm <= radiusKm)
       .sort((a, b) => a.minDistanceKm - b.minDistanceKm);
   }
 
-  return { getCellId, listCellsInBounds, listCellsInCircle };
+  return { getCellId, listCellsInBounds, listCellRanges, listCellsInCircle };
 }
 
 /** Cells of about 5.6 km. Their ids are stored in the database, so changing the size needs a migration. */

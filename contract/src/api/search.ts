@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   cuisineField,
+  defineIssueMessage,
   definePage,
   defineQueryList,
   defineQueryNumber,
@@ -44,19 +45,36 @@ export type FilterName = (typeof FILTER_NAMES)[number];
 const circleQuery = positionQuery.extend({
   radius: defineQueryNumber(z.number().min(0.1).max(MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
 });
+export type Circle = z.output<typeof circleQuery>;
 
 /** `west` is greater than `east` when the viewport crosses longitude 180. */
-const viewportQuery = z.object({
-  south: defineQueryNumber(latitudeField),
-  west: defineQueryNumber(longitudeField),
-  north: defineQueryNumber(latitudeField),
-  east: defineQueryNumber(longitudeField),
-});
+const viewportQuery = z
+  .object({
+    south: defineQueryNumber(latitudeField),
+    west: defineQueryNumber(longitudeField),
+    north: defineQueryNumber(latitudeField),
+    east: defineQueryNumber(longitudeField),
+  })
+  .refine(
+    ({ south, north }) => south <= north,
+    defineIssueMessage({
+      en: 'The south edge of the map must not be north of its north edge.',
+      es: 'El borde sur del mapa no puede quedar al norte de su borde norte.',
+    }),
+  );
 export type Viewport = z.output<typeof viewportQuery>;
+
+const dishSearchQuery = z.object({
+  ...dishFilterQuery.shape,
+  ...circleQuery.shape,
+  ...pageQuery.shape,
+  sort: z.enum(SEARCH_SORTS).default('best'),
+});
+export type DishSearchQuery = z.output<typeof dishSearchQuery>;
 
 export const dishMatchSchema = dishSchema.extend({
   distanceKm: z.number(),
-  /** Null when the search has no text. */
+  /** Null when the search has no text, or only a diet phrase. */
   matchType: z.enum(MATCH_TYPES).nullable(),
 });
 export type DishMatch = z.infer<typeof dishMatchSchema>;
@@ -64,6 +82,7 @@ export type DishMatch = z.infer<typeof dishMatchSchema>;
 export const mapPinSchema = z.object({
   placeId: z.string(),
   placeName: z.string(),
+  /** Where to draw the pin. At street level, pins that would overlap are moved apart. */
   lat: z.number(),
   lng: z.number(),
   /** Cover of the best matching dish. */
@@ -86,12 +105,7 @@ export const searchEndpoints = {
     path: '/dishes/search',
     summary: 'Finds dishes near a position',
     access: 'public',
-    query: z.object({
-      ...dishFilterQuery.shape,
-      ...circleQuery.shape,
-      ...pageQuery.shape,
-      sort: z.enum(SEARCH_SORTS).default('best'),
-    }),
+    query: dishSearchQuery,
     response: definePage(dishMatchSchema).extend({
       /** The corrected text, when results come from a spelling correction. */
       correctedText: z.string().nullable(),
@@ -108,7 +122,7 @@ export const searchEndpoints = {
     access: 'public',
     query: z.object({ ...dishFilterQuery.shape, ...circleQuery.shape }),
     response: z.object({
-      /** The nearest match outside the radius, with every filter kept. */
+      /** The nearest match outside the radius and within 100 km, with every filter kept. */
       nearestMatch: dishMatchSchema.nullable(),
       /** Filters whose removal alone gives results. */
       blockingFilters: z.array(z.enum(FILTER_NAMES)),
@@ -135,7 +149,7 @@ export const searchEndpoints = {
     path: '/map/markers',
     summary: 'Returns the pins and clusters of a viewport',
     access: 'public',
-    query: z.object({ ...dishFilterQuery.shape, ...viewportQuery.shape }),
+    query: viewportQuery.safeExtend(dishFilterQuery.shape),
     response: z.object({ pins: z.array(mapPinSchema), clusters: z.array(mapClusterSchema) }),
   },
   listMapDishes: {
@@ -143,7 +157,7 @@ export const searchEndpoints = {
     path: '/map/dishes',
     summary: 'Lists the matching dishes of a viewport by score',
     access: 'public',
-    query: z.object({ ...dishFilterQuery.shape, ...viewportQuery.shape, ...pageQuery.shape }),
+    query: viewportQuery.safeExtend({ ...dishFilterQuery.shape, ...pageQuery.shape }),
     response: definePage(dishSchema),
   },
   listPinDishes: {

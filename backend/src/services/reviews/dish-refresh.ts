@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connection';
+import { refreshSearchIndex } from '../search/indexing';
 import { computeDishTotals, TOTALS_SOURCE_COLUMNS } from './dish-totals';
 
 /** The lock of a place guards its dishes and their reviews. Take it before changing either. */
@@ -15,13 +16,14 @@ export async function lockPlacesOfDishes(transaction: Transaction, dishIds: stri
     order by id for no key update`.execute(transaction);
 }
 
-/** Defines "visible": neither the review nor its author, dish or place is hidden. */
+/** Defines "visible": the review is not superseded, and neither it nor its author, dish or place is hidden. */
 async function refreshReviews(transaction: Transaction, dishIds: string[]): Promise<void> {
   await sql`
     update reviews set is_visible = derived.is_visible, lat = derived.lat, lng = derived.lng, cell = derived.cell
     from (
       select reviews.id, places.lat, places.lng, places.cell,
-        not (reviews.is_hidden or users.is_hidden or dishes.is_hidden or places.is_hidden) as is_visible
+        not (reviews.is_hidden or reviews.is_superseded or users.is_hidden or dishes.is_hidden or places.is_hidden)
+          as is_visible
       from reviews
       join users on users.id = reviews.author_id
       join dishes on dishes.id = reviews.dish_id
@@ -60,4 +62,5 @@ export async function refreshDishes(transaction: Transaction, dishIds: string[])
   await refreshReviews(transaction, dishIds);
   for (const dishId of new Set(dishIds)) await refreshDishTotals(transaction, dishId);
   await refreshPlaceCounts(transaction, dishIds);
+  await refreshSearchIndex(transaction, dishIds);
 }

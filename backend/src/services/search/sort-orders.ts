@@ -1,0 +1,49 @@
+import { VERDICT_POINTS, type SearchSort } from '@platazo/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { CircleRegion } from './regions';
+
+/**
+ * SQL for the statement in ranking.ts. The bounds may read `threshold`, and `max_boost` and `min_distance_km`
+ * of the scan; they must hold for every posting whose sort value is at most `threshold`.
+ */
+export interface SortOrder {
+  /** Ascending. It may read `boost`. */
+  sortValue: RawBuilder<number>;
+  /** Postings are ordered by score, so this bound shortens a scan. */
+  minScore?: RawBuilder<number>;
+  /** An index condition that rejects postings during a scan. */
+  bound?: RawBuilder<boolean>;
+}
+
+const ROUNDING_MARGIN = sql.raw('1e-9');
+
+export const SCORE_ORDER: SortOrder = { sortValue: sql`-score`, minScore: sql`-threshold` };
+
+function isWithinDistance(circle: CircleRegion, maxDistanceKm: RawBuilder<number>) {
+  return sql<boolean>`min_distance_km <= ${maxDistanceKm} and ${circle.isInBoundingBox(maxDistanceKm)}`;
+}
+
+/** Ranking = score × (1 − distance / (2 × radius)) + text boost. */
+function buildRankOrder(circle: CircleRegion): SortOrder {
+  const diameterKm = sql`${2 * circle.radiusKm}::float8`;
+  const minWeightedScore = sql`(-threshold - max_boost - ${ROUNDING_MARGIN})`;
+  const maxScore = sql.lit(VERDICT_POINTS.perfect);
+  return {
+    sortValue: sql`-(score * (1 - ${circle.distanceKm} / ${diameterKm}) + boost)`,
+    minScore: sql`${minWeightedScore} / (1 - min_distance_km / ${diameterKm})`,
+    bound: isWithinDistance(circle, sql`${diameterKm} * (1 - ${minWeightedScore} / ${maxScore})`),
+  };
+}
+
+export function buildSortOrder(sort: SearchSort, circle: CircleRegion): SortOrder {
+  switch (sort) {
+    case 'best':
+      return buildRankOrder(circle);
+    case 'nearest':
+      return { sortValue: circle.distanceKm, bound: isWithinDistance(circle, sql`threshold`) };
+    case 'cheapest':
+      return { sortValue: sql`price_cents`, bound: sql`price_cents <= threshold::integer` };
+    case 'most_reviewed':
+      return { sortValue: sql`-review_count`, bound: sql`review_count >= -threshold::integer` };
+  }
+}
