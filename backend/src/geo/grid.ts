@@ -1,15 +1,11 @@
 import { computeDistanceKm, convertToRadians, EARTH_RADIUS_KM, type Position } from '@platazo/contract';
 
 /** `west` must not exceed `east`; either may lie beyond ±180 to cross the antimeridian. */
-export interface Bounds {
+interface Bounds {
   south: number;
   north: number;
   west: number;
   east: number;
-}
-
-export interface GridCell extends Bounds {
-  id: number;
 }
 
 /** Cells with consecutive ids. */
@@ -113,16 +109,6 @@ export function createGrid(cellSizeDegrees: number) {
     return ranges;
   }
 
-  function listCellsInBounds(bounds: Bounds): GridCell[] {
-    return listRowRanges(bounds, 1).map(({ firstId, south, north, west, east }) => ({
-      id: firstId,
-      south,
-      north,
-      west,
-      east,
-    }));
-  }
-
   /**
    * Covers `bounds` with a bounded number of disjoint ranges: one per cell for small bounds, one per row
    * for larger ones, and one band around the globe for the largest.
@@ -140,13 +126,13 @@ export function createGrid(cellSizeDegrees: number) {
 
   /** Returns the cells that intersect the circle, nearest first. */
   function listCellsInCircle(center: Position, radiusKm: number): NearbyCell[] {
-    return listCellsInBounds(computeCircleBounds(center, radiusKm))
-      .map((cell) => ({ id: cell.id, minDistanceKm: computeMinDistanceKm(center, cell) }))
+    return listRowRanges(computeCircleBounds(center, radiusKm), 1)
+      .map((cell) => ({ id: cell.firstId, minDistanceKm: computeMinDistanceKm(center, cell) }))
       .filter((cell) => cell.minDistanceKm <= radiusKm)
       .sort((a, b) => a.minDistanceKm - b.minDistanceKm);
   }
 
-  return { getCellId, listCellsInBounds, listCellRanges, listCellsInCircle };
+  return { getCellId, listCellRanges, listCellsInCircle };
 }
 
 /** Cells of about 5.6 km. Their ids are stored in the database, so changing the size needs a migration. */

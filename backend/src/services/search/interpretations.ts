@@ -118,7 +118,8 @@ export function listInterpretations(parsed: ParsedText): Interpretation[] {
   return interpretations;
 }
 
-export function interpretCorrection(correctedText: string): Interpretation {
-  const parsed = parseFinishedText(correctedText);
+export function interpretCorrection(typedText: string, correctedText: string): Interpretation {
+  const isLastWordCorrected = splitWords(correctedText).at(-1) !== splitWords(typedText).at(-1);
+  const parsed = isLastWordCorrected ? parseFinishedText(correctedText) : parseTypedText(correctedText);
   return buildInterpretation(parsed, 'corrected', parsed.segments.map(buildCuisineQuery));
 }

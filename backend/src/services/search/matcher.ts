@@ -115,7 +115,7 @@ export async function buildDishMatcher(
 
   const correctedTexts = await listCorrectedTexts(connection, parsed, vocabulary);
   if (correctedTexts.length > 0) {
-    interpretations.push(...correctedTexts.map(interpretCorrection));
+    interpretations.push(...correctedTexts.map((text) => interpretCorrection(q, text)));
     vocabulary = await loadVocabulary(connection, buildMatchQuery(interpretations, requiredTerms));
   }
 
