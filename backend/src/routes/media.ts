@@ -15,6 +15,7 @@ const PHOTO_CACHE_CONTROL = 'private, max-age=604800, immutable';
 
 /** Streams the upload to a temporary file, so that waiting uploads use no memory. The plugin deletes it. */
 async function saveUploadedFile(request: FastifyRequest): Promise<string> {
+  if (!request.isMultipart()) throw new ApiError('photo_missing');
   // The margin covers multipart headers and boundaries.
   if (Number(request.headers['content-length']) > LIMITS.maxPhotoBytes + LIMITS.maxJsonBytes)
     throw new ApiError('photo_too_large');
@@ -53,10 +54,11 @@ export function registerMediaRoutes(app: FastifyInstance, context: AppContext): 
     async ({ viewer, params, query, headers }, reply) => {
       const storageKey = requireFound(await findVisibleStorageKey(context, viewer?.id ?? null, params.id));
       const etag = `"${storageKey}-${query.size}"`;
-      reply.headers({ etag, 'cache-control': PHOTO_CACHE_CONTROL });
-      if (headers['if-none-match'] === etag) return reply.code(304).send();
+      const cacheHeaders = { etag, 'cache-control': PHOTO_CACHE_CONTROL };
+      // The header can list several tags, and a proxy can mark them as weak.
+      if (headers['if-none-match']?.includes(etag)) return reply.code(304).headers(cacheHeaders).send();
       const content = requireFound(await readPhotoFile(context, storageKey, query.size));
-      return reply.type('image/webp').send(content);
+      return reply.type('image/webp').headers(cacheHeaders).send(content);
     },
   );
 }

@@ -149,6 +149,11 @@ export const reviewErrors = {
     en: 'That file is damaged or is not a photo. Choose another.',
     es: 'Ese archivo está dañado o no es una foto. Elige otro.',
   },
+  photo_too_narrow: {
+    status: 400,
+    en: 'One side of the photo is over {maxRatio} times the other. Crop it first.',
+    es: 'Un lado de la foto mide más de {maxRatio} veces el otro. Recórtala antes.',
+  },
   media_not_found: {
     status: 404,
     en: 'The photo is not available. Upload it again.',
@@ -188,6 +193,11 @@ export const reviewErrors = {
     status: 413,
     en: `The photo is over the ${maxPhotoMegapixels} megapixel limit.`,
     es: `La foto supera el límite de ${maxPhotoMegapixels} megapíxeles.`,
+  },
+  photo_too_many_pixels_for_format: {
+    status: 413,
+    en: 'The limit for this kind of {format} file is {maxMegapixels} megapixels. Make the photo smaller.',
+    es: 'El límite para este tipo de archivo {format} es de {maxMegapixels} megapíxeles. Reduce la foto.',
   },
   photo_format_unsupported: {
     status: 415,

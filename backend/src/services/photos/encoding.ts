@@ -2,36 +2,21 @@ import { LIMITS, PHOTO_ASPECT_RATIO, PHOTO_WIDTHS, type PhotoSize } from '@plata
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { ApiError } from '../../errors';
+import { isCostlyToDecode, readValidMetadata, rejectUnreadable, type PhotoInput } from './validation';
 
 export interface EncodedPhoto {
   files: Record<PhotoSize, Buffer>;
   thumbhash: string;
 }
 
-/** A file path or the file's bytes. */
-type PhotoInput = string | Buffer;
-
-const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WEBP', 'AVIF'];
 const WEBP_QUALITY: Record<PhotoSize, number> = { small: 70, medium: 76, large: 78 };
 const THUMBHASH_WIDTH = 32;
-const LARGE_PHOTO_PIXELS = 16_000_000;
 
-// Progressive JPEG, interlaced PNG and AVIF decode the whole frame in memory, so concurrency bounds memory.
 const limitDecoding = pLimit(2);
-const limitLargeDecoding = pLimit(1);
+const limitCostlyDecoding = pLimit(1);
 sharp.cache(false);
 
 const getDimensions = (width: number) => ({ width, height: width / PHOTO_ASPECT_RATIO });
-
-function rejectUnreadable(cause: unknown): never {
-  throw new ApiError('photo_unreadable', undefined, { cause });
-}
-
-function getFormatName({ format, compression }: Metadata): string {
-  if (format !== 'heif') return format.toUpperCase();
-  return compression === 'av1' ? 'AVIF' : 'HEIC';
-}
 
 /** The width of the largest 4:5 crop, as a multiple of 4 so that the height is an integer. */
 function computeOutputWidth({ autoOrient }: Metadata): number {
@@ -69,12 +54,7 @@ async function transcodePhoto(input: PhotoInput, outputWidth: number): Promise<E
 
 /** Validates a photo by its content and returns it upright, cropped to 4:5 and encoded in every size. */
 export async function encodePhoto(input: PhotoInput): Promise<EncodedPhoto> {
-  const metadata = await sharp(input, { limitInputPixels: false }).metadata().catch(rejectUnreadable);
-  const format = getFormatName(metadata);
-  if (!SUPPORTED_FORMATS.includes(format)) throw new ApiError('photo_format_unsupported', { format });
-  const pixelCount = metadata.width * metadata.height;
-  if (pixelCount > LIMITS.maxPhotoPixels) throw new ApiError('photo_too_many_pixels');
-
+  const metadata = await readValidMetadata(input);
   const transcode = () => limitDecoding(() => transcodePhoto(input, computeOutputWidth(metadata)));
-  return pixelCount > LARGE_PHOTO_PIXELS ? limitLargeDecoding(transcode) : transcode();
+  return isCostlyToDecode(metadata) ? limitCostlyDecoding(transcode) : transcode();
 }
