@@ -68,7 +68,8 @@ create table reviews (
 create unique index reviews_one_per_author on reviews (dish_id, author_id, (case when is_superseded then id end))
   nulls not distinct;
 create index reviews_by_author on reviews (author_id, created_at desc, id desc);
-create index reviews_by_dish on reviews (dish_id, created_at desc, id desc) where is_visible;
+create index reviews_by_dish on reviews (dish_id, created_at desc, id desc)
+  include (author_id, verdict) where is_visible;
 create index reviews_covers on reviews (dish_id, like_count desc, created_at desc)
   include (author_id, media_id) where is_visible;
 

@@ -18,7 +18,7 @@ create table reports (
   preview_author_id uuid references users on delete cascade,
   check ((status = 'open') = (resolved_at is null))
 );
-create unique index reports_one_open_per_reporter on reports (target_type, target_id, reporter_id)
+create unique index reports_one_open_per_reporter on reports (target_type, target_id, reporter_id, reason)
   where status = 'open';
 create index reports_by_target on reports (target_type, target_id, created_at, id);
 create index reports_open_queue on reports (created_at, id) where status = 'open';

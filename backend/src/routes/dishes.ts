@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { AppContext } from '../context';
 import { queryPrepared } from '../db/connection';
 import { loadDishes } from '../db/dishes';
+import { resolveDishId } from '../db/merges';
 import { buildPage, decodeCursor, MAX_TIME_KEY, timeKeySchema, type TimeKey } from '../db/paging';
 import { isReviewVisible, loadReviews } from '../db/reviews';
 import { isFollowedBy } from '../db/users';
@@ -55,9 +56,12 @@ async function findOwnReviewId(
 }
 
 export function registerDishRoutes(app: FastifyInstance, context: AppContext): void {
+  /** Returns a visible dish, or the dish that it was merged into. */
   async function requireDish(viewerId: string | null, dishId: string) {
     const [dish] = await loadDishes(context, viewerId, [dishId]);
-    return requireFound(dish);
+    if (dish) return dish;
+    const [survivor] = await loadDishes(context, viewerId, [await resolveDishId(context.db, dishId)]);
+    return requireFound(survivor);
   }
 
   registerEndpoint(app, endpoints.getDish, async ({ viewerId, params }) => {

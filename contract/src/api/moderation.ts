@@ -58,7 +58,7 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
-/** The oldest report of a target, standing for all of that target's reports in the same tab. */
+/** One report that stands for all reports of its target in a tab: the oldest open one, or the last resolved. */
 export const reportGroupSchema = reportSchema.extend({
   preview: reportPreviewSchema,
   reportCount: z.number(),
@@ -172,6 +172,11 @@ export const moderationErrors = {
     status: 400,
     en: 'You cannot hide your own account.',
     es: 'No puedes ocultar tu propia cuenta.',
+  },
+  merge_hidden_dish: {
+    status: 409,
+    en: '“{name}” is at both places and hidden at one. First restore it, or hide it at both.',
+    es: '«{name}» está en los dos sitios y oculto en uno. Antes, restáuralo u ocúltalo en ambos.',
   },
   dish_name_taken: {
     status: 409,

@@ -1,46 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { convertToCents, normalizeDishName, type NewReview, type ReviewChanges } from '@platazo/contract';
+import { isDeepStrictEqual } from 'node:util';
+import { convertToCents, type NewReview, type ReviewChanges } from '@platazo/contract';
 import { sql } from 'kysely';
 import type { AppContext, Viewer } from '../../context';
 import { runTransaction, type Transaction } from '../../db/connection';
+import { isReviewVisible } from '../../db/reviews';
 import { lockActiveUser } from '../../db/users';
-import { ApiError, requireFound } from '../../errors';
+import { ApiError } from '../../errors';
 import { detectLanguage } from '../language/detection';
 import { attachMedia } from '../photos/media';
-import { lockPlaces, lockPlacesOfDishes, refreshDishes } from './dish-refresh';
+import { findOrCreateDish } from './dish-lookup';
+import { refreshDishes } from './dish-refresh';
+import { lockDishesWhere } from './locking';
 
 type Author = Pick<Viewer, 'id' | 'language'>;
-
-async function findOrCreateDish(
-  transaction: Transaction,
-  { placeId, dishName, currency }: Pick<NewReview, 'placeId' | 'dishName' | 'currency'>,
-): Promise<string> {
-  await lockPlaces(transaction, [placeId]);
-  const place = await transaction
-    .selectFrom('places')
-    .select('id')
-    .where('id', '=', placeId)
-    .where('is_hidden', '=', false)
-    .executeTakeFirst();
-  requireFound(place, 'place_not_found');
-
-  const nameNorm = normalizeDishName(dishName);
-  const existingDish = await transaction
-    .selectFrom('dishes')
-    .select(['id', 'is_hidden'])
-    .where('place_id', '=', placeId)
-    .where('name_norm', '=', nameNorm)
-    .executeTakeFirst();
-  if (existingDish?.is_hidden) throw new ApiError('dish_hidden');
-  if (existingDish) return existingDish.id;
-
-  const dishId = randomUUID();
-  await transaction
-    .insertInto('dishes')
-    .values({ id: dishId, place_id: placeId, name: dishName, name_norm: nameNorm, currency })
-    .execute();
-  return dishId;
-}
 
 async function deleteWithTombstone(
   transaction: Transaction,
@@ -63,6 +36,7 @@ async function resolveEarlierReview(
     .select('id')
     .where('dish_id', '=', dishId)
     .where('author_id', '=', authorId)
+    .where('is_superseded', '=', false)
     .executeTakeFirst();
   if (!earlierReview) return;
   if (!replace) throw new ApiError('already_reviewed', { reviewId: earlierReview.id });
@@ -91,6 +65,15 @@ function buildOptionalColumns({ portion, note, cuisine, dietTags, deniedDietTags
   };
 }
 
+const detectNoteLanguage = (note: string | null | undefined, author: Author) =>
+  detectLanguage(note ?? '') ?? author.language;
+
+function hasChanges(row: Record<string, unknown>, columns: Record<string, unknown>): boolean {
+  return Object.entries(columns).some(
+    ([name, value]) => value !== undefined && !isDeepStrictEqual(value, row[name]),
+  );
+}
+
 /** Publishes a review and returns its id. Repeating an `id` changes nothing. */
 export async function publishReview(context: AppContext, author: Author, review: NewReview): Promise<string> {
   const reviewId = review.id ?? randomUUID();
@@ -100,46 +83,61 @@ export async function publishReview(context: AppContext, author: Author, review:
     if (idOwner === author.id) return false;
     if (idOwner) throw new ApiError('id_conflict');
 
-    const dishId = await findOrCreateDish(transaction, review);
+    const dishColumns = await findOrCreateDish(transaction, author.id, review);
     await attachMedia(transaction, author.id, review.mediaId);
-    await resolveEarlierReview(transaction, author.id, dishId, review.replace);
+    await resolveEarlierReview(transaction, author.id, dishColumns.dish_id, review.replace);
     await transaction
       .insertInto('reviews')
       .values({
+        ...dishColumns,
         ...buildOptionalColumns(review),
         id: reviewId,
-        dish_id: dishId,
         author_id: author.id,
         media_id: review.mediaId,
-        dish_name: review.dishName,
         price_cents: convertToCents(review.price),
         currency: review.currency,
         verdict: review.verdict,
-        lang: detectLanguage(review.note ?? '') ?? author.language,
+        lang: detectNoteLanguage(review.note, author),
       })
-      .execute();
-    await refreshDishes(transaction, [dishId]);
+      // Another author can have inserted the same id since the check above.
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new ApiError('id_conflict'));
+    await refreshDishes(transaction, [dishColumns.dish_id]);
     return true;
   });
   if (isCreated) context.realtime.announceReview(author.id, reviewId);
   return reviewId;
 }
 
-/** Returns a review as it is once its place is locked. Fails when another user wrote it. */
-async function lockOwnReview(transaction: Transaction, authorId: string, reviewId: string) {
-  const query = transaction
+/**
+ * Locks the place of a review, together with `otherPlaceIds`, and returns the review as it is then.
+ * Fails when another user wrote it.
+ */
+async function lockOwnReview(
+  transaction: Transaction,
+  authorId: string,
+  reviewId: string,
+  otherPlaceIds: string[] = [],
+) {
+  await lockDishesWhere(
+    transaction,
+    sql`id = (select dish_id from reviews where id = ${reviewId} and author_id = ${authorId})`,
+    otherPlaceIds,
+  );
+  const review = await transaction
     .selectFrom('reviews')
     .innerJoin('dishes', 'dishes.id', 'reviews.dish_id')
     .selectAll('reviews')
-    .select('dishes.place_id')
-    .where('reviews.id', '=', reviewId);
-  const review = await query.executeTakeFirst();
-  if (!review) return undefined;
-  if (review.author_id !== authorId) throw new ApiError(review.is_visible ? 'forbidden' : 'not_found');
-  await lockPlacesOfDishes(transaction, [review.dish_id]);
-  return query.executeTakeFirst();
+    .select(['dishes.place_id', isReviewVisible(authorId).as('is_visible_to_caller')])
+    .where('reviews.id', '=', reviewId)
+    .executeTakeFirst();
+  if (review && review.author_id !== authorId)
+    throw new ApiError(review.is_visible_to_caller ? 'forbidden' : 'not_found');
+  return review;
 }
 
+/** Edits a review, keeping its id, likes and feed position. An edit that changes nothing is not recorded. */
 export async function updateReview(
   { db }: AppContext,
   author: Author,
@@ -148,7 +146,12 @@ export async function updateReview(
 ): Promise<void> {
   await runTransaction(db, async (transaction) => {
     await lockActiveUser(transaction, author.id);
-    const review = await lockOwnReview(transaction, author.id, reviewId);
+    const review = await lockOwnReview(
+      transaction,
+      author.id,
+      reviewId,
+      changes.placeId ? [changes.placeId] : [],
+    );
     if (!review?.is_visible) throw new ApiError('not_found');
 
     const {
@@ -156,29 +159,29 @@ export async function updateReview(
       dishName = review.dish_name,
       currency = review.currency,
       mediaId = review.media_id,
+      note = review.note,
     } = changes;
-    const dishId = await findOrCreateDish(transaction, { placeId, dishName, currency });
+    const columns = {
+      ...(await findOrCreateDish(transaction, author.id, { placeId, dishName, currency })),
+      ...buildOptionalColumns(changes),
+      media_id: mediaId,
+      price_cents: changes.price === undefined ? undefined : convertToCents(changes.price),
+      currency,
+      verdict: changes.verdict,
+      lang: note === review.note ? review.lang : detectNoteLanguage(note, author),
+    };
+    if (!hasChanges(review, columns)) return;
+
     if (mediaId !== review.media_id) await attachMedia(transaction, author.id, mediaId);
-    if (dishId !== review.dish_id)
-      await resolveEarlierReview(transaction, author.id, dishId, changes.replace);
+    if (columns.dish_id !== review.dish_id)
+      await resolveEarlierReview(transaction, author.id, columns.dish_id, changes.replace);
     await transaction
       .updateTable('reviews')
-      .set({
-        ...buildOptionalColumns(changes),
-        dish_id: dishId,
-        media_id: mediaId,
-        dish_name: dishName,
-        price_cents: changes.price === undefined ? undefined : convertToCents(changes.price),
-        currency,
-        verdict: changes.verdict,
-        lang:
-          changes.note === undefined ? undefined : (detectLanguage(changes.note ?? '') ?? author.language),
-        edited_at: sql`clock_timestamp()`,
-      })
+      .set({ ...columns, edited_at: sql`clock_timestamp()` })
       .where('id', '=', reviewId)
       .execute();
     await transaction.deleteFrom('translations').where('review_id', '=', reviewId).execute();
-    await refreshDishes(transaction, [review.dish_id, dishId]);
+    await refreshDishes(transaction, [review.dish_id, columns.dish_id]);
   });
 }
 
