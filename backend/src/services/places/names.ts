@@ -36,19 +36,25 @@ export function buildPrefixQuery(words: string[]): string {
 }
 
 /** The name of a place, prepared for comparison. */
-export interface ComparableName {
+interface ComparableName {
   /** The stems of its distinctive words. */
   tokens: string[];
+  venueTokens: string[];
   /** The whole name without spaces, so that "Bar Celona" equals "Barcelona". */
   joinedName: string;
 }
 
 export function parsePlaceName(name: string): ComparableName {
-  const tokens = dropVenueWords(listSearchWords(name)).map(stemWord);
-  if (tokens.length > 0) return { tokens, joinedName: splitWords(name).join('') };
-  // The name has only emoji or punctuation.
-  const symbols = normalizeDishName(name);
-  return { tokens: [symbols], joinedName: symbols };
+  const words = listSearchWords(name);
+  if (words.length === 0) {
+    const symbols = normalizeDishName(name);
+    return { tokens: [symbols], venueTokens: [], joinedName: symbols };
+  }
+  return {
+    tokens: dropVenueWords(words).map(stemWord),
+    venueTokens: words.map(stemWord).filter((token) => VENUE_TOKENS.has(token)),
+    joinedName: splitWords(name).join(''),
+  };
 }
 
 const areNearSpellings = (first: string, second: string) =>
@@ -58,22 +64,27 @@ function includesNearSpellings(tokens: string[], requiredTokens: string[]): bool
   return requiredTokens.every((required) => tokens.some((token) => areNearSpellings(token, required)));
 }
 
-/** Whether two names differ only in venue words, word order, spacing or near spellings. */
-export function isSamePlaceName(first: ComparableName, second: ComparableName): boolean {
-  return (
-    first.joinedName === second.joinedName ||
-    first.tokens.join('') === second.tokens.join('') ||
-    (includesNearSpellings(first.tokens, second.tokens) && includesNearSpellings(second.tokens, first.tokens))
-  );
+function differOnlyInSpacing(first: ComparableName, second: ComparableName): boolean {
+  return first.joinedName === second.joinedName || first.tokens.join('') === second.tokens.join('');
 }
 
-/** Also true when one name is part of the other ("Botín", "Sobrino de Botín"). */
+/** Whether to ask a member about a duplicate: one name has all the words of the other ("Botín", "Sobrino de Botín"). */
 export function isSimilarPlaceName(first: ComparableName, second: ComparableName): boolean {
   return (
-    isSamePlaceName(first, second) ||
+    differOnlyInSpacing(first, second) ||
     includesNearSpellings(first.tokens, second.tokens) ||
     includesNearSpellings(second.tokens, first.tokens)
   );
+}
+
+/** The stricter rule for imports, where nobody can be asked: "Café del Real" is not "Asador Real". */
+export function isSamePlaceName(first: ComparableName, second: ComparableName): boolean {
+  const hasSameWords =
+    includesNearSpellings(first.tokens, second.tokens) && includesNearSpellings(second.tokens, first.tokens);
+  const hasCompatibleVenueWords =
+    includesNearSpellings(first.venueTokens, second.venueTokens) ||
+    includesNearSpellings(second.venueTokens, first.venueTokens);
+  return (hasSameWords || differOnlyInSpacing(first, second)) && hasCompatibleVenueWords;
 }
 
 /** Whether `dishName` completes `typedText`, is a near spelling of it, or is a shorter form of it. */

@@ -4,18 +4,14 @@ import { queryPrepared, type Connection } from '../../db/connection';
 import type { Row } from '../../db/tables';
 import { findCountries } from './countries';
 import { buildNameKey } from './names';
-import { listTownCells } from './towns';
+import { selectNamesakeTowns } from './towns';
 
 const MAX_SAMPLED_PLACES = 100;
 const MAX_IMPORTED_ROWS = 300;
 const MAX_TOWN_CENTER_DISTANCE_KM = 25;
 
 type PostalRow = Row<'postal_codes'> & { code_key: string };
-type TownDetails = Pick<
-  Row<'towns'>,
-  'name' | 'name_es' | 'name_en' | 'name_keys' | 'country' | 'population'
->;
-type PostalArea = PostalRow & TownDetails;
+type PostalArea = PostalRow & Pick<Row<'towns'>, 'name_es' | 'name_en' | 'name_keys' | 'population'>;
 
 /**
  * Returns each way to read `text` as a code and a town or country, longest code first. A code starts at the
@@ -62,20 +58,14 @@ function loadPostalRows(connection: Connection, codeKeys: string[]): Promise<Pos
 
 /** Postal files have no populations, translations or reliable accents; the town of the same name does. */
 async function addTownDetails(connection: Connection, rows: PostalRow[]): Promise<PostalArea[]> {
-  const cells = new Set(rows.flatMap((row) => listTownCells(row, MAX_TOWN_CENTER_DISTANCE_KM)));
-  const towns = await queryPrepared(
-    connection,
-    sql<TownDetails>`
-    select name, name_es, name_en, name_keys, country, population from towns
-    where cell = any(${[...cells]}::integer[]) and name_keys && ${rows.map((row) => buildNameKey(row.name))}::text[]
-    order by population desc`,
-  );
+  const towns = await queryPrepared(connection, selectNamesakeTowns(rows, MAX_TOWN_CENTER_DISTANCE_KM));
   return rows.map((row) => {
     const nameKey = buildNameKey(row.name);
     const town = towns.find(
       ({ country, name_keys }) => country === row.country && name_keys.includes(nameKey),
     );
-    return { ...row, name_es: null, name_en: null, name_keys: [nameKey], population: 0, ...town };
+    if (town) return { ...town, ...row, name: town.name };
+    return { ...row, name_es: null, name_en: null, name_keys: [nameKey], population: 0 };
   });
 }
 

@@ -2,8 +2,9 @@ import type { Position } from '@platazo/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
 import type { Row } from '../../db/tables';
-import { listTownCells, MAX_TOWN_DISTANCE_KM } from './towns';
+import { listTownCells } from './towns';
 
+const MAX_TOWN_DISTANCE_KM = 50;
 // Enough to reach past the districts of a large city to the city itself.
 const CANDIDATE_COUNT = 40;
 
@@ -15,7 +16,8 @@ export function selectSurroundingTowns(position: Position, limit: number) {
   const distance = sql`distance_km(lat, lng, ${position.lat}, ${position.lng})`;
   return sql<Row<'towns'>>`
     select * from towns
-    where cell = any(${listTownCells(position)}::integer[]) and ${distance} <= ${MAX_TOWN_DISTANCE_KM}
+    where cell = any(${listTownCells(position, MAX_TOWN_DISTANCE_KM)}::integer[])
+      and ${distance} <= ${MAX_TOWN_DISTANCE_KM}
     order by ${distance} / cbrt(greatest(population, 100)), id limit ${sql.lit(limit)}`;
 }
 
