@@ -51,7 +51,12 @@ export function startJobRunner(context: AppContext, log: FastifyBaseLogger): { s
     while (!controller.signal.aborted) {
       try {
         const runner = await createRunner(context, log);
-        await Promise.race([runner.promise, stopRequest.then(() => runner.stop())]);
+        // A runner whose first poll fails caches that failure and never takes a job.
+        const pollFailure = once(runner.events, 'worker:getJob:error');
+        await Promise.race([
+          runner.promise,
+          Promise.race([stopRequest, pollFailure]).then(() => runner.stop()),
+        ]);
       } catch (error) {
         log.error({ err: error }, 'job_runner_failed');
       }

@@ -26,14 +26,18 @@ const CONNECTION_ERROR_CODE =
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 
+function isConnectionError(error: FastifyError): boolean {
+  // FATAL means that PostgreSQL refused or ended the session.
+  if ('severity' in error && error.severity === 'FATAL') return true;
+  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+}
+
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   const knownCode = ERROR_CODE_BY_CAUSE[error.code];
   if (knownCode) return new ApiError(knownCode);
   if (error.statusCode && error.statusCode < 500) return new ApiError('invalid_input');
-  const isConnectionError =
-    CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
-  return new ApiError(isConnectionError ? 'service_unavailable' : 'internal_error', undefined, {
+  return new ApiError(isConnectionError(error) ? 'service_unavailable' : 'internal_error', undefined, {
     cause: error,
   });
 }
