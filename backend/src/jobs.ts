@@ -7,8 +7,15 @@ import { z } from 'zod';
 import type { AppContext } from './context';
 import { expireDishTrends } from './services/feed/trending';
 import { removeUnusedPhoto } from './services/photos/media';
+import { reindexOutdatedDishes } from './services/search/reindexing';
 
 const RESTART_DELAY_MS = 2000;
+
+const CRONTAB_LINES = [
+  '17 * * * * delete_expired_rows',
+  '47 * * * * expire_dish_trends',
+  '* * * * * reindex_outdated_dishes ?queue=search&jobKey=reindex',
+];
 
 const photoPayloadSchema = z.object({ storageKey: z.string() });
 
@@ -32,10 +39,11 @@ function createRunner(context: AppContext, log: FastifyBaseLogger): Promise<Runn
     logger: new Logger(() => (level, message) => {
       if (level === 'error') log.error(message);
     }),
-    crontab: ['17 * * * * delete_expired_rows', '47 * * * * expire_dish_trends'].join('\n'),
+    crontab: CRONTAB_LINES.join('\n'),
     taskList: {
       remove_unused_photo: (payload) =>
         removeUnusedPhoto(context, photoPayloadSchema.parse(payload).storageKey),
+      reindex_outdated_dishes: (_payload, { abortSignal }) => reindexOutdatedDishes(context.db, abortSignal),
       expire_dish_trends: () => expireDishTrends(context),
       delete_expired_rows: () => deleteExpiredRows(context),
     },
