@@ -8,12 +8,29 @@ const RANKED_TABLES = [
   { table: sql.table('podium_entries'), parentId: sql.ref('user_id'), rank: sql.ref('position') },
 ];
 
-/** Fails with `not_found` unless every dish is visible, and makes a merge of these dishes wait. */
-export async function lockVisibleDishes(transaction: Transaction, dishIds: string[]): Promise<void> {
+/** Replaces the id of each merged dish with its survivor's, keeping the first of any duplicates. */
+export async function resolveDishIds(transaction: Transaction, requestedIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select resolve_dish_id(id) as id from unnest(${requestedIds}::uuid[]) with ordinality as requested (id, position)
+    order by position`.execute(transaction);
+  return [...new Set(rows.map((row) => row.id))];
+}
+
+/**
+ * Waits for any merge of the requested dishes and returns the ids of the survivors.
+ * Fails with `not_found` unless all of them are visible.
+ */
+export async function lockVisibleDishes(transaction: Transaction, requestedIds: string[]): Promise<string[]> {
+  await sql`select from dishes where id = any(${requestedIds}::uuid[]) order by id for key share`.execute(
+    transaction,
+  );
+  const dishIds = await resolveDishIds(transaction, requestedIds);
   const { rows } = await sql`
-    select from dishes where id = any(${dishIds}::uuid[]) and ${isDishVisible('dishes.id')}
-    order by id for key share`.execute(transaction);
+    select from dishes where id = any(${dishIds}::uuid[]) and ${isDishVisible('dishes.id')}`.execute(
+    transaction,
+  );
   if (rows.length < dishIds.length) throw new ApiError('not_found');
+  return dishIds;
 }
 
 /** Blocks new references to the dish, and edits of the lists and Podiums that hold it. */

@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/connection';
 import { isDishVisible } from '../../db/lists';
+import { resolveDishId } from '../../db/merges';
 import { requireFound } from '../../errors';
-import { lockVisibleDishes } from './dish-references';
+import { lockVisibleDishes, resolveDishIds } from './dish-references';
 import { beginListEdit } from './editing';
 
 /** Includes the items of hidden dishes, which stay stored so that a restore brings them back. */
@@ -29,11 +30,11 @@ export async function addListItem(
   { db }: AppContext,
   userId: string,
   listId: string,
-  dishId: string,
+  requestedDishId: string,
 ): Promise<void> {
   await runTransaction(db, async (transaction) => {
     await beginListEdit(transaction, userId, listId);
-    await lockVisibleDishes(transaction, [dishId]);
+    const [dishId = requestedDishId] = await lockVisibleDishes(transaction, [requestedDishId]);
     const items = await selectStoredItems(transaction, listId);
     if (items.some((item) => item.dish_id === dishId)) return;
     if (items.length === LIMITS.maxListItems) {
@@ -49,11 +50,11 @@ export async function removeListItem(
   { db }: AppContext,
   userId: string,
   listId: string,
-  dishId: string,
+  requestedDishId: string,
 ): Promise<void> {
   await runTransaction(db, async (transaction) => {
     await beginListEdit(transaction, userId, listId);
-    await deleteItem(transaction, listId, dishId);
+    await deleteItem(transaction, listId, await resolveDishId(transaction, requestedDishId));
   });
 }
 
@@ -65,10 +66,11 @@ export async function reorderList(
   { db }: AppContext,
   userId: string,
   listId: string,
-  dishIds: string[],
+  requestedIds: string[],
 ): Promise<void> {
   await runTransaction(db, async (transaction) => {
     await beginListEdit(transaction, userId, listId);
+    const dishIds = await resolveDishIds(transaction, requestedIds);
     const items = await selectStoredItems(transaction, listId);
     const ranks = items.filter((item) => dishIds.includes(item.dish_id)).map((item) => item.rank);
     const orderedIds = dishIds.filter((dishId) => items.some((item) => item.dish_id === dishId));

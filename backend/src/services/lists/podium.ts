@@ -21,10 +21,10 @@ export async function loadPodium(
 }
 
 /** Replaces the visible entries. A hidden dish keeps its position for a restore while there is room. */
-export async function setPodium({ db }: AppContext, userId: string, dishIds: string[]): Promise<void> {
+export async function setPodium({ db }: AppContext, userId: string, requestedIds: string[]): Promise<void> {
   await runTransaction(db, async (transaction) => {
     await lockActiveUser(transaction, userId);
-    await lockVisibleDishes(transaction, dishIds);
+    const dishIds = await lockVisibleDishes(transaction, requestedIds);
     const previousEntries = await transaction
       .deleteFrom('podium_entries')
       .where('user_id', '=', userId)
