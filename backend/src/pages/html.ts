@@ -4,7 +4,7 @@ class Html {
 }
 export type { Html };
 
-/** `false`, `null` and `undefined` render nothing, so that `condition && html\`…\`` works. */
+/** `false`, `null` and `undefined` render nothing, so that a value can be conditional. */
 type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
 
 const ENTITIES: Record<string, string> = {

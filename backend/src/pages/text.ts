@@ -1,0 +1,73 @@
+import type { Language } from '@platazo/contract';
+
+function formatCount(count: number, language: Language, singular: string, plural: string): string {
+  return `${count.toLocaleString(language)} ${count === 1 ? singular : plural}`;
+}
+
+const en = {
+  tagline: 'Find the dish, not the restaurant.',
+  languageName: 'English',
+  openGraphLocale: 'en_GB',
+  openInApp: 'Open in Platazo',
+  openApp: 'Open Platazo',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  contact: 'Contact',
+  deleteAccount: 'Delete account',
+  writeToUs: 'Write to us',
+  notFoundTitle: 'Off the menu',
+  notFoundHint: 'This is no longer available. Check the link, or ask whoever sent it for a new one.',
+  errorTitle: 'That did not work',
+  lists: 'Lists',
+  podium: 'Podium',
+  reviews: 'Reviews',
+  latestReviews: 'Latest reviews',
+  followers: 'Followers',
+  following: 'Following',
+  aboutDish: 'What everyone says',
+  noReviews: 'No reviews yet',
+  emptyList: 'This list has no dishes yet.',
+  allergyAdvice: 'Diet tags come from diners. Ask the staff about allergies.',
+  formatReviewCount: (count: number) => formatCount(count, 'en', 'review', 'reviews'),
+  formatDishCount: (count: number) => formatCount(count, 'en', 'dish', 'dishes'),
+  formatDinerCount: (count: number) => formatCount(count, 'en', 'diner', 'diners'),
+  formatSaveCount: (count: number) => `saved ${formatCount(count, 'en', 'time', 'times')}`,
+  formatScore: (score: string) => `Score ${score} of 3`,
+  formatListOwner: (handle: string) => `A list by @${handle}`,
+  formatReviewAuthor: (handle: string) => `A review by @${handle}`,
+};
+
+const es: typeof en = {
+  tagline: 'Busca el plato, no el restaurante.',
+  languageName: 'Español',
+  openGraphLocale: 'es_ES',
+  openInApp: 'Abrir en Platazo',
+  openApp: 'Abrir Platazo',
+  terms: 'Condiciones',
+  privacy: 'Privacidad',
+  contact: 'Contacto',
+  deleteAccount: 'Eliminar cuenta',
+  writeToUs: 'Escríbenos',
+  notFoundTitle: 'Ya no está en la carta',
+  notFoundHint: 'Esto ya no está disponible. Revisa el enlace o pide uno nuevo a quien te lo envió.',
+  errorTitle: 'No ha funcionado',
+  lists: 'Listas',
+  podium: 'Podio',
+  reviews: 'Reseñas',
+  latestReviews: 'Últimas reseñas',
+  followers: 'Seguidores',
+  following: 'Siguiendo',
+  aboutDish: 'Lo que opina la gente',
+  noReviews: 'Aún sin reseñas',
+  emptyList: 'Esta lista aún no tiene platos.',
+  allergyAdvice: 'Las etiquetas de dieta las ponen los comensales. Si tienes alergias, pregunta al personal.',
+  formatReviewCount: (count) => formatCount(count, 'es', 'reseña', 'reseñas'),
+  formatDishCount: (count) => formatCount(count, 'es', 'plato', 'platos'),
+  formatDinerCount: (count) => formatCount(count, 'es', 'comensal', 'comensales'),
+  formatSaveCount: (count) => `guardada ${formatCount(count, 'es', 'vez', 'veces')}`,
+  formatScore: (score) => `Nota: ${score} de 3`,
+  formatListOwner: (handle) => `Una lista de @${handle}`,
+  formatReviewAuthor: (handle) => `Una reseña de @${handle}`,
+};
+
+export const PAGE_TEXT = { en, es };
