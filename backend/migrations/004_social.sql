@@ -61,8 +61,10 @@ end $$;
 create trigger create_stats after insert on users for each row execute function create_user_stats();
 
 -- False during the cascade of an account removal, whose rows count_user has already subtracted.
-create function is_user_counted(user_id uuid) returns boolean stable
+create function is_user_counted(user_id uuid) returns boolean stable language plpgsql as $$
+begin
   return exists(select from users where id = user_id and not is_hidden);
+end $$;
 
 create function count_follow() returns trigger language plpgsql as $$
 declare

@@ -13,7 +13,7 @@ export const MAX_UNREAD_COUNT = 100;
 
 export const suggestedUserSchema = userSummarySchema.extend({
   reason: z.enum(['same_verdicts', 'followed_by_followees', 'active_nearby', 'active']),
-  /** Dishes with the same verdict, followees who follow the user, or reviews, according to `reason`. */
+  /** Dishes with the same verdict, followees who follow the user, or recent reviews, according to `reason`. */
   reasonCount: z.number(),
 });
 export type SuggestedUser = z.infer<typeof suggestedUserSchema>;

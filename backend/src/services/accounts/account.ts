@@ -71,7 +71,6 @@ export async function updateAccount(
       if (changesPublicProfile) await lockActiveUser(transaction, viewer.id);
       if (avatarMediaId !== undefined) await replaceAvatar(transaction, viewer.id, avatarMediaId);
       await transaction
-        .withTables<{ users: { name_words: string[] } }>()
         .updateTable('users')
         .set({
           handle,

@@ -67,15 +67,16 @@ export async function listSharedDishes(context: AppContext, viewerId: string, us
   if (viewerId === userId) return [];
   const rows = await queryPrepared(
     context,
+    // OFFSET 0 keeps the lookup on the (dish, author) index instead of scanning the author's reviews per dish.
     sql<{ dishId: string; viewerVerdict: Verdict; userVerdict: Verdict }>`
     select own.dish_id as "dishId", own.verdict as "viewerVerdict", other.verdict as "userVerdict"
     from (
       select id, dish_id, verdict, created_at from reviews where author_id = ${viewerId} and is_visible
       order by created_at desc, id desc limit ${sql.lit(COMPARED_REVIEW_COUNT)}
     ) as own
-    cross join lateral (
-      select verdict from reviews where dish_id = own.dish_id and author_id = ${userId} and is_visible limit 1
-    ) as other
+    join lateral (
+      select verdict, is_visible from reviews where dish_id = own.dish_id and author_id = ${userId} offset 0
+    ) as other on other.is_visible
     order by own.created_at desc, own.id desc limit ${sql.lit(SHARED_DISH_COUNT)}`,
   );
   const dishes = await loadDishes(
