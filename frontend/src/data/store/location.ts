@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LocationFix } from '../../device';
+
+interface LocationState {
+  status: 'locating' | 'located' | 'denied' | 'timed_out';
+  fix: LocationFix | null;
+  isApproximate: boolean;
+}
+
+const initialState: LocationState = { status: 'locating', fix: null, isApproximate: false };
+
+export const locationSlice = createSlice({
+  name: 'location',
+  initialState,
+  reducers: {
+    updateLocation: (state, { payload }: PayloadAction<Partial<LocationState>>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { updateLocation } = locationSlice.actions;
