@@ -1,0 +1,7 @@
+import { useMember } from '../../src/data/store';
+import { ProfileForm } from '../../src/features/profile/ProfileForm';
+
+export function EditProfilePage() {
+  const member = useMember();
+  return member && <ProfileForm account={member} />;
+}

@@ -1,0 +1,48 @@
+import { endpoints, type Area } from '@platazo/contract';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Layout';
+import { MenuRow } from '../../components/MenuRow';
+import { Notice } from '../../components/Notice';
+import { QueryFallback } from '../../components/QueryState';
+import { SearchField } from '../../components/SearchField';
+import { useApiQuery } from '../../data/queries/useApiQuery';
+import { useDebouncedText } from '../../data/useDebouncedText';
+import { joinDetails } from '../../i18n/formatting';
+import { useCoarseAreaQuery } from './useArea';
+
+/** The town or postal code box with its results. */
+export function AreaSearch({ onSelect }: { onSelect: (area: Area) => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const q = useDebouncedText(text);
+  const position = useCoarseAreaQuery();
+  const query = useApiQuery(endpoints.searchPlaces, q ? { query: { q, ...position } } : null, {
+    placeholderData: keepPreviousData,
+  });
+  const areas = query.data?.areas;
+
+  return (
+    <Column gap="sm">
+      <SearchField label={t('area.searchLabel')} value={text} onChangeText={setText} />
+      {q !== '' && (
+        <Column>
+          {!areas && <QueryFallback query={query} skeleton="lines" />}
+          {areas?.length === 0 && !query.isPlaceholderData && (
+            <Notice icon="help-circle-outline" message={t('area.notFound', { text: q })} />
+          )}
+          {areas?.map((area) => (
+            <MenuRow
+              key={`${area.name}:${area.postalCode}:${area.lat}:${area.lng}`}
+              icon="business-outline"
+              label={area.name}
+              description={joinDetails(area.postalCode, area.countryName)}
+              onPress={() => onSelect(area)}
+            />
+          ))}
+        </Column>
+      )}
+    </Column>
+  );
+}

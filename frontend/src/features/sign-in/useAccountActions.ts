@@ -1,0 +1,17 @@
+import { endpoints, type EndpointInput } from '@platazo/contract';
+import { useServices } from '../../data/services';
+import { endSession, setAccount } from '../../data/store/session';
+
+export function useAccountActions() {
+  const { api, store } = useServices();
+  return {
+    async updateAccount(changes: EndpointInput<typeof endpoints.updateAccount>['body']): Promise<void> {
+      store.dispatch(setAccount(await api.call(endpoints.updateAccount, { body: changes })));
+    },
+    signOut(): void {
+      // Signing out must work offline; a token that is not revoked here expires on the server.
+      api.call(endpoints.deleteSession, {}).catch(() => undefined);
+      store.dispatch(endSession({ hasExpired: false }));
+    },
+  };
+}
