@@ -1,25 +1,11 @@
 import type { Position, Viewport } from '@platazo/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createTown, wrapLongitude } from '../support/search';
+import { buildViewport, createTown, SCREEN } from '../support/search';
 import { useTestServer } from '../support/server';
 
 const server = useTestServer();
 
-const SCREEN = { width: 390, height: 700 };
 const PIN_PIXELS = 48;
-
-/** The viewport of a phone at a Mapbox zoom level, whose world is 512 pixels wide at zoom 0. */
-function buildViewport({ lat, lng }: Position, zoom: number): Viewport {
-  const degreesPerPixel = 360 / (512 * 2 ** zoom);
-  const lngSpan = (degreesPerPixel * SCREEN.width) / 2;
-  const latSpan = (degreesPerPixel * SCREEN.height * Math.cos((lat * Math.PI) / 180)) / 2;
-  return {
-    south: lat - latSpan,
-    north: lat + latSpan,
-    west: wrapLongitude(lng - lngSpan),
-    east: wrapLongitude(lng + lngSpan),
-  };
-}
 
 function computeMinPixelDistance(markers: Position[], { south, north, west, east }: Viewport): number {
   const distances = markers.flatMap((first, index) =>

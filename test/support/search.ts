@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { convertToRadians, EARTH_RADIUS_KM, type Position } from '@platazo/contract';
+import { convertToRadians, EARTH_RADIUS_KM, type Position, type Viewport } from '@platazo/contract';
 import { moveNorth } from './client';
 import type { TestMember, TestServer } from './server';
 
@@ -19,6 +19,21 @@ export function movePosition(start: Position, distanceKm: number, bearing: numbe
   return {
     lat: (Math.atan2(z, Math.hypot(x, y)) * 180) / Math.PI,
     lng: wrapLongitude(start.lng + (Math.atan2(y, x) * 180) / Math.PI),
+  };
+}
+
+export const SCREEN = { width: 390, height: 700 };
+
+/** The viewport of a phone at a Mapbox zoom level, whose world is 512 pixels wide at zoom 0. */
+export function buildViewport({ lat, lng }: Position, zoom: number): Viewport {
+  const degreesPerPixel = 360 / (512 * 2 ** zoom);
+  const lngSpan = (degreesPerPixel * SCREEN.width) / 2;
+  const latSpan = (degreesPerPixel * SCREEN.height * Math.cos(convertToRadians(lat))) / 2;
+  return {
+    south: lat - latSpan,
+    north: lat + latSpan,
+    west: wrapLongitude(lng - lngSpan),
+    east: wrapLongitude(lng + lngSpan),
   };
 }
 

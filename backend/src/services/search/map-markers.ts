@@ -1,5 +1,5 @@
 import type { DishFilters, MapCluster, MapPin, Viewport } from '@platazo/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../../context';
 import { selectArray } from '../../db/arrays';
 import { queryPrepared } from '../../db/connection';
@@ -19,6 +19,11 @@ import { ANY_DISH_TERM_ID } from './vocabulary';
 
 /** More than fit on a screen. */
 const MAX_PIN_COUNT = 150;
+
+interface MapMarkers {
+  pins: MapPin[];
+  clusters: MapCluster[];
+}
 
 /** Selects the `dish_id` of the best matching dishes of one place. */
 export function selectPlaceMatches(matcher: DishMatcher, placeId: unknown, limit: number) {
@@ -42,21 +47,13 @@ function selectMatchingPlaces(matcher: DishMatcher, viewport: Viewport) {
     group by place_id`;
 }
 
-function groupMatchingPlaces(
-  context: AppContext,
-  matcher: DishMatcher,
-  viewport: Viewport,
-  zoom: number,
-): Promise<PlaceGroup[]> {
-  return queryPrepared(
-    context,
-    sql<PlaceGroup>`
+/** Groups the rows `(place_id, lat, lng)` of `places` by tile. */
+export function selectTileGroups(places: RawBuilder<unknown>, zoom: number) {
+  return sql<PlaceGroup>`
     select concat_ws('/', ${zoom}::integer, x, y) as id, count(*)::integer as "placeCount", avg(lat) as lat,
       avg(lng) as lng, (array_agg(place_id))[1] as "placeId"
-    from (${selectMatchingPlaces(matcher, viewport)}) as matching_places,
-      lateral (select tile_x(lng, ${zoom}) as x, tile_y(lat, ${zoom}) as y) as tile
-    group by x, y`,
-  );
+    from (${places}) as matching_places, lateral (select tile_x(lng, ${zoom}) as x, tile_y(lat, ${zoom}) as y) as tile
+    group by x, y`;
 }
 
 /** Returns the stored totals of the tiles that intersect `viewport`. */
@@ -106,11 +103,26 @@ async function loadPins(
   }));
 }
 
+export async function buildMarkers(
+  context: AppContext,
+  viewerId: string | null,
+  matcher: DishMatcher,
+  tileGroups: PlaceGroup[],
+  spacing: number,
+): Promise<MapMarkers> {
+  const groups = mergeNearbyGroups(tileGroups, spacing);
+  const pinnedPlaceIds = groups.filter((group) => group.placeCount === 1).map((group) => group.placeId);
+  return {
+    pins: await loadPins(context, viewerId, matcher, pinnedPlaceIds),
+    clusters: groups.filter((group) => group.placeCount > 1),
+  };
+}
+
 export async function getMapMarkers(
   context: AppContext,
   viewerId: string | null,
   query: DishFilters & Viewport,
-): Promise<{ pins: MapPin[]; clusters: MapCluster[] }> {
+): Promise<MapMarkers> {
   const matcher = await buildDishMatcher(context, viewerId, query);
   const { spacing, tileZoom } = computeMarkerScale(query);
 
@@ -131,12 +143,7 @@ export async function getMapMarkers(
 
   const isFiltered = query.q !== '' || listActiveFilters(query).length > 0;
   const tileGroups = isFiltered
-    ? await groupMatchingPlaces(context, matcher, query, tileZoom)
+    ? await queryPrepared(context, selectTileGroups(selectMatchingPlaces(matcher, query), tileZoom))
     : await loadTileGroups(context, query, tileZoom);
-  const groups = mergeNearbyGroups(tileGroups, spacing);
-  const pinnedPlaceIds = groups.filter((group) => group.placeCount === 1).map((group) => group.placeId);
-  return {
-    pins: await loadPins(context, viewerId, matcher, pinnedPlaceIds),
-    clusters: groups.filter((group) => group.placeCount > 1),
-  };
+  return buildMarkers(context, viewerId, matcher, tileGroups, spacing);
 }
