@@ -10,7 +10,8 @@ import { applyGlossary } from './apertium/substitutions';
 const PROCESS_TIMEOUT_MS = 8000;
 const MODE_BY_SOURCE_LANGUAGE: Record<Language, string> = { es: 'spa-eng', en: 'eng-spa' };
 
-const SENTENCE = /\S.*?(?:[.!?…]+(?=\s)|$)/gm;
+// Ends at punctuation, at an emoji or with its line.
+const SENTENCE = /\S.*?(?:[.!?…](?=[\s\p{L}])|\p{Extended_Pictographic}[^\s\p{L}]*|$)/gmu;
 // Apertium ends a sentence at a blank line and never moves words across one.
 const SENTENCE_SEPARATOR = '\n\n';
 
@@ -52,7 +53,9 @@ async function translateSentences(
   if (translations.length !== sources.length) {
     throw new Error(`apertium returned ${translations.length} sentences for ${sources.length}`);
   }
-  return sources.map((source, index) => correctTranslation(translations[index] ?? '', source, targetLanguage));
+  return sources.map((source, index) =>
+    correctTranslation(translations[index] ?? '', source, targetLanguage),
+  );
 }
 
 /** Apertium handles the grammar, and our glossary the food words and idioms. See docs/translation.md. */

@@ -26,11 +26,14 @@ const SOURCE_CORRECTIONS: Corrections = {
   ],
   en: [
     [`(?<=^|, |but |and )no (?=${EN_NOUN})`, 'without '],
-    [`\\b(?:so|super|real) (?=${EN_ADJECTIVE}(?! that))`, 'very '],
+    [`\\b(?:so|super) (?=${EN_ADJECTIVE}(?! that))`, 'very '],
     [`\\bpretty (?=${EN_ADJECTIVE})`, 'quite '],
     ['(?<=^|, |so )(?:get|order|ask for|go for) (?=the |an? |some )', 'pide '],
     ['(?<=^|, |so )try (?=the |an? |some )', 'prueba '],
     [`(?<=${EN_ADJECTIVE} ${EN_NOUN}) and (?=${EN_NOUN})`, ' y '],
+    // Apertium skips these signs, and would read the nouns as one compound.
+    [`(?<=${EN_NOUN}) ?[/+] ?(?=${EN_NOUN})`, ', '],
+    [' & ', ' and '],
   ],
 };
 
@@ -43,8 +46,8 @@ const TRANSLATION_CORRECTIONS: Corrections = {
     [`\\b(?:eran|fueron)(?= ${ES_ADVERBS}${ES_STATE})`, 'estaban'],
     [`(${ES_NOUN}(?: de ${ES_NOUN}| ${ES_ADJECTIVE})*) ((?:mejor|peor)(?:es)?)\\b(?! que)`, '$2 $1'],
     // Apertium makes only the first adjective of a series agree with the noun.
-    [`(?<=${ES_ADJECTIVE}(?<=ic(as?|os))(?:${ES_NEXT_IN_SERIES}\\p{L}+ico?)+)(?<=ic)o\\b`, '$1'],
-    [`(?<=\\b(?:no|sin) [^.;]*)\\bo(?= ${ES_NOUN})`, 'ni'],
+    [`ico\\b(?<=${ES_ADJECTIVE}(?<=ic(as?|os))(?:${ES_NEXT_IN_SERIES}\\p{L}+ico)+)`, 'ic$1'],
+    [`\\bo(?= ${ES_NOUN})(?<=\\b(?:no|sin) [^.;]*)`, 'ni'],
     ['\\buno(?= de las )', 'una'],
     ['\\bvuestr[oa](s?)\\b', 'tu$1'],
     [`\\b(?:en|para)(?= ${PRICE})`, 'por'],
@@ -52,8 +55,11 @@ const TRANSLATION_CORRECTIONS: Corrections = {
   en: [
     [`\\bno (?=(?:very |too )?${EN_ADJECTIVE}(?! ${EN_NOUN}))`, 'not '],
     [`(${EN_NOUN}) (very ${EN_ADJECTIVE})`, '$2 $1'],
-    ['(?<=\\b(?:not|no|without) .*)\\bneither\\b', 'or'],
+    ['\\bneither\\b(?<=\\b(?:not|no|without) .*)', 'or'],
+    ['(?<=\\b(?:better|worse) )that\\b', 'than'],
     [`\\bby(?= ${PRICE})`, 'for'],
+    ['(?<=^|\\b(?:here|if) )have\\b', 'they have'],
+    ['(?<=\\b(?:because|if) )(?:has|is|was)\\b', 'it $&'],
   ],
 };
 
@@ -74,7 +80,7 @@ const FINAL_CORRECTIONS: Corrections = {
 
 const CAPITALIZED_WORD = /(?<!\p{L})(?!I\b)\p{Lu}/gu;
 // A link, a mail address, a mention or a hashtag keeps its case.
-const SENTENCE_INITIAL = /(?<=^[^\p{L}\p{N}@#]*)\p{Ll}(?!\S*(?:@|:\/\/)|ww\.)/u;
+const SENTENCE_INITIAL = /^[^\p{L}\p{N}@#]*\p{Ll}(?!\S*(?:@|:\/\/)|ww\.)/u;
 
 function applyCorrections(sentence: string, corrections: Corrections[Language]): string {
   return corrections.reduce(

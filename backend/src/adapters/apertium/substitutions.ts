@@ -9,7 +9,8 @@ import { isPlural } from '../../services/language/inflection';
 /** A string is left to Apertium. */
 type Piece = string | GlossaryEntry;
 
-const WORD = /([\p{L}\p{N}_]+(?:['’]\p{L}+)*)/u;
+// Apertium reads the middle dot as a letter, as in Catalan.
+const WORD = /([\p{L}\p{M}\p{N}_·]+(?:['’]\p{L}+)*)/u;
 const MAX_PHRASE_WORDS = 7;
 
 /** Replaces the longest glossary phrases of `text`, from left to right. */

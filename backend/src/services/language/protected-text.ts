@@ -13,6 +13,7 @@ const WORD_CHARACTER = '[\\p{L}\\p{N}\\p{M}_]';
 // Links, mail addresses, mentions, hashtags, and the author's own words that look like placeholders.
 const LITERAL_PATTERN = [
   '(?:https?://|www\\.)\\S*[\\w/]',
+  '[\\w-]+\\.(?:com|net|org)',
   '[\\w.+-]+@[\\w.-]*\\w',
   `[@#]${WORD_CHARACTER}+`,
   `${PLACEHOLDER_PREFIX}${WORD_CHARACTER}*`,
