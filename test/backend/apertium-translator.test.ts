@@ -41,6 +41,7 @@ describe.skipIf(!isApertiumInstalled())('with Apertium installed', () => {
     ['a superlative', 'The best burger in town', 'La mejor hamburguesa de la ciudad'],
     ['an adjective of one noun', 'Vegan cheese and ham', 'Queso vegano y jamón'],
     ['the conjunction before "hi"', 'Cheese and figs', 'Queso e higos'],
+    ['a quoted word', 'It contains ‘cheese’', 'Contiene "queso"'],
     ['an idiom before an article', 'Don’t skip the wings!', '¡No te pierdas las alitas de pollo!'],
   ])('translates %s to Spanish', async (_description, text, expected) => {
     expect(await translateToSpanish(text)).toBe(expected);

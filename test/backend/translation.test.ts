@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Translator } from '@platazo/backend/context';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { hideTarget } from '../support/moderation';
 import { useTestServer } from '../support/server';
 
 const NOTE = 'Está muy rica';
@@ -180,13 +181,8 @@ test('the cached translation of a hidden review is 404', async () => {
   const { review } = await publishSpanishReview();
   await requestTranslation(review.id);
   const moderator = await server.createMember({ role: 'moderator' });
-  const report = await moderator.post('/reports', {
-    targetType: 'review',
-    targetId: review.id,
-    reason: 'spam',
-  });
 
-  await moderator.post(`/reports/${report.id}/hide`);
+  await hideTarget(moderator, 'review', review.id);
 
   expect(await requestTranslation(review.id)).toMatchObject({ status: 404 });
 });

@@ -13,6 +13,12 @@ const EN_NOUN = buildProxyPattern(['m', 'f'], 'en');
 const EN_ADJECTIVE = buildProxyPattern(['state', 'quality'], 'en');
 const PRICE = '(?:[$€£] ?\\d|[\\d.,]+ ?(?:[$€£]|euro))';
 
+// Apertium reads a single quotation mark as part of the word beside it.
+const QUOTATION_CORRECTIONS: Corrections[Language] = [
+  ["(?<!\\p{L})['‘’](\\p{L}.*?)['’](?!\\p{L})", '"$1"'],
+  ['’', "'"],
+];
+
 /** Rewrites of source text that Apertium would misread. It copies a word of the other language unchanged. */
 const SOURCE_CORRECTIONS: Corrections = {
   es: [
@@ -97,7 +103,7 @@ function removeAddedCapital(translation: string, sourceSentence: string): string
 }
 
 export function correctSource(sentence: string, sourceLanguage: Language): string {
-  return applyCorrections(sentence, SOURCE_CORRECTIONS[sourceLanguage]);
+  return applyCorrections(sentence, [...QUOTATION_CORRECTIONS, ...SOURCE_CORRECTIONS[sourceLanguage]]);
 }
 
 export function correctTranslation(

@@ -38,7 +38,7 @@ export function buildProxyPattern(roles: readonly Role[], language: Language): s
   const forms = roles.flatMap((role) =>
     PROXY_WORDS[role].flatMap((word) => listForms(word[language], role, language)),
   );
-  return `\\b(?:${forms.join('|')})\\b`;
+  return `(?<![a-z])(?:${forms.join('|')})(?![a-z])`;
 }
 
 /** Joins `pieces` into source text. `restoreProxies` swaps the proxies of its translated sentences for their text. */

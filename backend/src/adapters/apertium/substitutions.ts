@@ -10,7 +10,7 @@ import { isPlural } from '../../services/language/inflection';
 type Piece = string | GlossaryEntry;
 
 // Apertium reads the middle dot as a letter, as in Catalan.
-const WORD = /([\p{L}\p{M}\p{N}_·]+(?:['’]\p{L}+)*)/u;
+const WORD = /([\p{L}\p{M}\p{N}·]+(?:['’]\p{L}+)*)/u;
 const MAX_PHRASE_WORDS = 7;
 
 /** Replaces the longest glossary phrases of `text`, from left to right. */
