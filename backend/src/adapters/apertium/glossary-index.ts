@@ -52,7 +52,7 @@ function listRules(source: Language, target: Language): Rule[] {
 }
 
 function normalizeKey(phrase: string): string {
-  return phrase.replace(/['’]/g, '').replace(/[ -]+/g, ' ');
+  return phrase.replace(/\b['’]\b/g, '').replace(/[ -]+/g, ' ');
 }
 
 function buildEntry({ role, replacement, isFood }: Rule, isInflected: boolean, target: Language) {

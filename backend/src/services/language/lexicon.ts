@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { createOptionalCell, listCell, readDataFile } from './data-files';
 import { tokenize } from './tokens';
 
-export interface Term {
+interface Term {
   text: string;
   tokens: string[];
   /** Marked "~" in the file: in a sentence the term often means something else, so it is not translated. */

@@ -1,4 +1,4 @@
-export interface TextPart {
+interface TextPart {
   text: string;
   /** A translation keeps `name` and `literal` parts unchanged. */
   kind: 'plain' | 'name' | 'literal';
