@@ -7,6 +7,7 @@ import { buildServer, type ServerOptions } from '@platazo/backend/server';
 import { prepareDatabase } from '@platazo/backend/services/startup';
 import { startInbox, type InboxMessage } from './inbox';
 import { registerInboxRoutes } from './inbox-routes';
+import { registerMapRoutes } from './map-routes';
 
 const SCRIPT_RATE_LIMIT = { perAddress: 100_000_000, perMember: 100_000_000, windowMinutes: 1 };
 
@@ -26,15 +27,18 @@ export interface DevServerOptions extends Partial<
   photoDirectory: string;
   publicSettings: Pick<PublicSettings, 'publicUrl'> & Partial<PublicSettings>;
   adapters: Pick<Adapters, 'translator'> & Partial<Adapters>;
+  /** A directory whose `basemap/` replaces the schematic map. */
+  packDirectory?: string;
   onMessage?: (message: InboxMessage) => void;
 }
 
-/** Builds the product's server with a local inbox. The caller listens. */
+/** Builds the product's server with a local inbox and basemap. The caller listens. */
 export async function buildDevServer({
   databaseUrl,
   photoDirectory,
   publicSettings,
   adapters,
+  packDirectory,
   onMessage,
   ...overrides
 }: DevServerOptions) {
@@ -61,6 +65,9 @@ export async function buildDevServer({
     ...overrides,
   });
   registerInboxRoutes(app, inbox);
+  registerMapRoutes(app, publicSettings.publicUrl, packDirectory);
   app.addHook('onClose', inbox.close);
   return { app, context, inbox };
 }
+
+export type DevServer = Awaited<ReturnType<typeof buildDevServer>>;
