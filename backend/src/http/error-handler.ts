@@ -54,8 +54,8 @@ export function prepareErrorReply(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
+  language = getRequestLanguage(request),
 ): ErrorBody {
-  const language = getRequestLanguage(request);
   reply.header('cache-control', 'no-store');
   if (error instanceof ZodError) {
     reply.code(400);
