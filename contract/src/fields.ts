@@ -53,11 +53,17 @@ export function defineQueryList<Item extends z.ZodType<string, string>>(itemSche
   );
 }
 
+function defineCoordinate(maxDegrees: number) {
+  // PostgreSQL raises an underflow error when the distance formula squares a value such as 1e-200.
+  const flushToZero = (degrees: number) => (Math.abs(degrees) < Number.EPSILON ? 0 : degrees);
+  return z.number().min(-maxDegrees).max(maxDegrees).overwrite(flushToZero);
+}
+
 export const queryBooleanField = z.union([z.boolean(), z.stringbool()]);
 
 export const idField = z.guid().toLowerCase();
-export const latitudeField = z.number().min(-90).max(90);
-export const longitudeField = z.number().min(-180).max(180);
+export const latitudeField = defineCoordinate(90);
+export const longitudeField = defineCoordinate(180);
 export const languageField = z.enum(LANGUAGES);
 export const verdictField = z.enum(VERDICTS);
 export const cuisineField = z.enum(CUISINES);

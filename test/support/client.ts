@@ -9,6 +9,12 @@ export function moveNorth(position: { lat: number; lng: number }, distanceKm: nu
   return { lat: position.lat + distanceKm / KM_PER_DEGREE_LATITUDE, lng: position.lng };
 }
 
+export function buildPhotoForm(content: Buffer): FormData {
+  const form = new FormData();
+  form.set('file', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
 /** An HTTP client for one user. `send` returns any reply; the other methods return the body of a 2xx or throw. */
 export function createClient(baseUrl: string, token?: string) {
   async function send(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
@@ -40,9 +46,7 @@ export function createClient(baseUrl: string, token?: string) {
   }
 
   function sendPhoto(content: Buffer, path = '/media') {
-    const form = new FormData();
-    form.set('file', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
-    return send('POST', path, form);
+    return send('POST', path, buildPhotoForm(content));
   }
 
   async function uploadPhoto(content?: Buffer) {
