@@ -52,7 +52,7 @@ create index places_by_position on places using gist (build_earth_point(lat, lng
 -- Without fastupdate, a search never has to scan a list of pending entries.
 create index places_by_name on places using gin (name_words) with (fastupdate = off);
 create index places_by_dish_count on places (dish_count desc, id) where not is_hidden;
-create index places_by_postal_code on places (normalize_postal_code(postal_code)) where postal_code <> '';
+create index places_by_postal_code on places (normalize_postal_code(postal_code));
 
 create table towns (
   -- The GeoNames id.

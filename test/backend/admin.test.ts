@@ -111,6 +111,7 @@ describe('importing postal codes', () => {
     [{ lat: '' }, 'lat "": expected decimal degrees'],
     [{ lat: 404168 }, 'lat 404168'],
     [{ lat: 0, lng: 0 }, 'missing position'],
+    [{ name: 'PeÃ±uela' }, 'another encoding'],
     [{ name: 'Extra\tcolumn' }, 'found 13'],
   ])('skips a row with %j and says why', async (fields, reason) => {
     const output = await importLines(buildPostalLine(), buildPostalLine(fields));

@@ -80,6 +80,14 @@ describe('adding a place', () => {
   });
 });
 
+test('the id of a merged place returns the place that it was merged into', async () => {
+  const [duplicate, original] = [await member.createPlace(), await member.createPlace()];
+  await hidePlace(duplicate.id);
+  await server.query('insert into merged_places values ($1, $2)', [duplicate.id, original.id]);
+
+  expect(await server.guest.get(`/places/${duplicate.id}`)).toEqual(original);
+});
+
 describe('similar places', () => {
   async function addNextTo(existingName: string, name: string, distanceKm = 0.02) {
     const position = getUnusedPosition();
@@ -240,6 +248,29 @@ describe('searching places', () => {
     'x'.repeat(100),
   ])('odd text %j is not an error', async (q) => {
     expect((await server.guest.send('GET', `/places/search?${new URLSearchParams({ q })}`)).status).toBe(200);
+  });
+});
+
+describe('searching among thousands of places', () => {
+  const denseServer = useTestServer();
+
+  beforeAll(async () => {
+    await denseServer.query(`
+      insert into places (name, lat, lng, cell)
+      select case when index <= 3500 then 'Cercano ' else 'Lejano ' end || index, index / 1000.0, 0, 0
+      from generate_series(6000, 1, -1) as index`);
+  });
+
+  test.each([
+    ['cercano', 'Cercano', 1],
+    ['lejano', 'Lejano', 3501],
+    ['le', 'Lejano', 3501],
+  ])('"%s" gives the nearest twenty matches', async (q, name, firstIndex) => {
+    const expectedNames = Array.from({ length: 20 }, (_value, offset) => `${name} ${firstIndex + offset}`);
+
+    expect(listNames(await denseServer.guest.get('/places/search', { q, lat: 0, lng: 0 }))).toEqual(
+      expectedNames,
+    );
   });
 });
 

@@ -31,7 +31,7 @@ const integerField = z
   .transform(Number);
 const decimalField = z
   .string()
-  .regex(/^[-+]?\d+([.,]\d+)?$/, 'expected decimal degrees')
+  .regex(/^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i, 'expected decimal degrees')
   .transform((text) => Number(text.replace(',', '.')));
 const positionShape = { lat: decimalField.pipe(latitudeField), lng: decimalField.pipe(longitudeField) };
 

@@ -1,7 +1,7 @@
 import type { Position } from '@platazo/contract';
 import { runTransaction, type Database, type Transaction } from '../db/connection';
 import { findPositionProblems } from './position-check';
-import { InvalidRowError } from './row-validation';
+import { assertIntactEncoding, InvalidRowError } from './row-validation';
 
 // Small enough that members who add a place near the batch do not wait long for its locks.
 const BATCH_SIZE = 250;
@@ -54,7 +54,7 @@ function createReport() {
 }
 
 /** Imports in batches of one transaction each. Fails when the file has no valid row. */
-export async function runImport<Value, Item extends Position>(
+export async function runImport<Value, Item extends Position & { name: string }>(
   db: Database,
   importer: Importer<Value, Item>,
 ): Promise<void> {
@@ -63,7 +63,9 @@ export async function runImport<Value, Item extends Position>(
   function parseRows(rows: InputRow<Value>[]): InputRow<Item>[] {
     return rows.flatMap(({ location, value }) => {
       try {
-        return { location, value: importer.parseRow(value) };
+        const item = importer.parseRow(value);
+        assertIntactEncoding(item.name);
+        return { location, value: item };
       } catch (error) {
         if (!(error instanceof InvalidRowError)) throw error;
         recordOutcome(location, { skipReason: error.message });

@@ -10,7 +10,7 @@ const VENUE_TOKENS = new Set(
 );
 
 /** Drops the words that match `isIgnored`, unless that leaves none ("El Bar"). */
-function dropWords(words: string[], isIgnored: (word: string) => boolean): string[] {
+export function dropWords(words: string[], isIgnored: (word: string) => boolean): string[] {
   const remainingWords = words.filter((word) => !isIgnored(word));
   return remainingWords.length > 0 ? remainingWords : words;
 }
@@ -26,6 +26,11 @@ export function dropVenueWords(words: string[]): string[] {
 /** Two spellings of one town name ("A Coruña", "la coruna") have the same key. */
 export function buildNameKey(name: string): string {
   return listSearchWords(name).join(' ');
+}
+
+/** Such a prefix matches a large part of a name index. */
+export function isShortPrefix(word: string): boolean {
+  return word.length < 3;
 }
 
 /** Returns a tsquery that needs every word, as a prefix or in the singular. Words hold no tsquery syntax. */

@@ -1,51 +1,80 @@
 import { computeDistanceKm, type Place, type Position } from '@platazo/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { PLACE_JSON } from '../../db/places';
-import { buildPrefixQuery, dropVenueWords, listSearchWords } from './names';
+import { buildPrefixQuery, dropVenueWords, dropWords, isShortPrefix, listSearchWords } from './names';
 
 const RESULT_COUNT = 20;
-const SCANNED_PLACE_COUNT = 400;
+// Sorting this many matches costs about as much as scanning for a full result among 100,000 places.
+const MAX_SORTED_MATCHES = 1500;
+const MAX_SCANNED_PLACES = 3000;
 
-/** Each order has an index. */
-function buildPlaceOrder(position: Position | null) {
-  if (!position) return sql`dish_count desc, id`;
-  return sql`build_earth_point(lat, lng) <-> build_earth_point(${position.lat}, ${position.lng})`;
-}
+const POPULARITY_ORDER = sql`dish_count desc, id`;
 
-async function loadFirstPlaces(
+const selectWordQuery = (words: string[]) =>
+  sql`(select to_tsquery('place_name', ${buildPrefixQuery(words)}))`;
+
+/** Reads places from an index in result order and keeps those with `words`. Fast for common words. */
+async function scanPlaces(
   connection: Connection,
-  candidates: RawBuilder<unknown>,
+  words: string[],
   position: Position | null,
 ): Promise<Place[]> {
+  const order = position
+    ? sql`build_earth_point(lat, lng) <-> build_earth_point(${position.lat}, ${position.lng})`
+    : POPULARITY_ORDER;
   const rows = await queryPrepared(
     connection,
+    // The limit is a subquery because a large constant makes the planner sort a small table instead.
     sql<{ place: Place }>`
     select ${PLACE_JSON} as place
-    from (${candidates} order by ${buildPlaceOrder(position)} limit ${sql.lit(RESULT_COUNT)}) as places`,
+    from (
+      select * from places where not is_hidden order by ${order} limit (select ${sql.lit(MAX_SCANNED_PLACES)})
+    ) as places
+    ${words.length > 0 ? sql`where name_words @@ ${selectWordQuery(words)}` : sql``}
+    limit ${sql.lit(RESULT_COUNT)}`,
   );
   return rows.map((row) => row.place);
 }
 
-/** Common words fill a page from the first places in order; rarer words are few enough to sort. */
-async function findPlacesByWords(connection: Connection, words: string[], position: Position | null) {
-  const matchesWords = sql`name_words @@ to_tsquery('place_name', ${buildPrefixQuery(words)})`;
-  const firstMatches = sql`
-    select * from (
-      select * from places where not is_hidden
-      order by ${buildPlaceOrder(position)} limit ${sql.lit(SCANNED_PLACE_COUNT)}
-    ) as scanned where ${matchesWords}`;
-  const places = await loadFirstPlaces(connection, firstMatches, position);
-  if (places.length === RESULT_COUNT) return places;
+/** Reads up to `maxMatchCount` matches from the name index and sorts them. Fast for rare words. */
+async function sortMatches(
+  connection: Connection,
+  words: string[],
+  position: Position | null,
+  maxMatchCount: number | null,
+) {
+  const order = position ? sql`distance_km(lat, lng, ${position.lat}, ${position.lng})` : POPULARITY_ORDER;
+  const rows = await queryPrepared(
+    connection,
+    // "materialized" keeps the planner from trading the name index for a table scan because of the limit.
+    sql<{ place: Place; match_count: number }>`
+    with candidates as materialized (
+      select id, lat, lng, dish_count, name_words @@ ${selectWordQuery(words)} as has_all_words from places
+      where not is_hidden and name_words @@ ${selectWordQuery(dropWords(words, isShortPrefix))}
+    )
+    select (select ${PLACE_JSON} from places where places.id = results.id) as place, match_count
+    from (
+      select id, count(*) over ()::integer as match_count
+      from (select * from candidates where has_all_words limit ${sql.lit(maxMatchCount)}) as matches
+      order by ${order} limit ${sql.lit(RESULT_COUNT)}
+    ) as results`,
+  );
+  return { places: rows.map((row) => row.place), isComplete: rows[0]?.match_count !== maxMatchCount };
+}
 
-  // "offset 0" keeps the planner from walking the whole ordered index for a rare word.
-  const allMatches = sql`select * from (select * from places where not is_hidden and ${matchesWords} offset 0) as matches`;
-  return loadFirstPlaces(connection, allMatches, position);
+async function findPlacesByWords(connection: Connection, words: string[], position: Position | null) {
+  if (!words.every(isShortPrefix)) {
+    const { places, isComplete } = await sortMatches(connection, words, position, MAX_SORTED_MATCHES);
+    if (isComplete) return places;
+  }
+  const scannedPlaces = await scanPlaces(connection, words, position);
+  if (scannedPlaces.length === RESULT_COUNT) return scannedPlaces;
+  return (await sortMatches(connection, words, position, null)).places;
 }
 
 async function findPlaces(connection: Connection, text: string, position: Position | null): Promise<Place[]> {
-  if (text === '')
-    return loadFirstPlaces(connection, sql`select * from places where not is_hidden`, position);
+  if (text === '') return scanPlaces(connection, [], position);
   const words = listSearchWords(text);
   if (words.length === 0) return [];
   const places = await findPlacesByWords(connection, words, position);

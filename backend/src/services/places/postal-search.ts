@@ -48,9 +48,9 @@ function loadPostalRows(connection: Connection, codeKeys: string[]): Promise<Pos
       percentile_disc(0.5) within group (order by lat), percentile_disc(0.5) within group (order by lng)
     from (
       select postal_code, country, city, lat, lng from places
-      where postal_code <> '' and normalize_postal_code(postal_code) = any(${codeKeys}::text[])
+      where normalize_postal_code(postal_code) = any(${codeKeys}::text[])
         and not is_hidden and country is not null
-      limit ${sql.lit(MAX_SAMPLED_PLACES)}
+      order by normalize_postal_code(postal_code) limit ${sql.lit(MAX_SAMPLED_PLACES)}
     ) as sampled
     group by 1, country`,
   );

@@ -3,11 +3,9 @@ import { sql } from 'kysely';
 import { queryPrepared, type Connection } from '../../db/connection';
 import type { Row } from '../../db/tables';
 import { findCountries } from './countries';
-import { buildNameKey } from './names';
+import { buildNameKey, isShortPrefix } from './names';
 
 const RESULT_COUNT = 8;
-// A shorter prefix matches a large part of the table.
-const MIN_PREFIX_LENGTH = 3;
 const LARGE_CITY_POPULATION = 100_000;
 
 interface TownQuery {
@@ -19,7 +17,7 @@ interface TownQuery {
 async function findTowns(connection: Connection, { name, qualifier }: TownQuery, position: Position | null) {
   const nameKey = buildNameKey(name);
   if (nameKey === '') return [];
-  const wordQuery = nameKey.replaceAll(' ', ' & ') + (nameKey.length >= MIN_PREFIX_LENGTH ? ':*' : '');
+  const wordQuery = nameKey.replaceAll(' ', ' & ') + (isShortPrefix(nameKey) ? '' : ':*');
   const towns = await queryPrepared(
     connection,
     sql<Row<'towns'> & { matches_qualifier: boolean }>`
