@@ -82,6 +82,7 @@ describe('importing postal codes', () => {
     ['08001', ALLOWAY, ['Alloway, United States', 'Barcelona, Spain']],
     ['08001 Barcelona', ALLOWAY, ['Barcelona, Spain']],
     ['08001, USA', MADRID, ['Alloway, United States']],
+    ['05001 Getafe', {}, ['Getafe, Spain', 'Ávila, Spain']],
     ['05001', {}, ['Ávila, Spain']],
     ['00000', {}, []],
   ])('"%s" at %j finds %j', async (q, position, expectedLabels) => {

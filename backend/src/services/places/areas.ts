@@ -31,10 +31,9 @@ export async function searchAreas(
   position: Position | null,
   language: Language,
 ): Promise<Area[]> {
-  const postalAreas = await searchPostalCodes(connection, text, position);
-  const sources =
-    postalAreas.length > 0 ? postalAreas : await searchTowns(connection, dropPostalCode(text), position);
-  return sources.map((source) => buildArea(source, language));
+  const { areas: postalAreas, matchesWholeText } = await searchPostalCodes(connection, text, position);
+  const towns = matchesWholeText ? [] : await searchTowns(connection, dropPostalCode(text), position);
+  return [...towns, ...postalAreas].map((source) => buildArea(source, language));
 }
 
 /** Lets "08001 Barcelona" find the town when the code is unknown. Shorter numbers occur in names (9 de Julio). */

@@ -9,6 +9,7 @@ import { selectNamesakeTowns } from './towns';
 const MAX_SAMPLED_PLACES = 100;
 const MAX_IMPORTED_ROWS = 300;
 const MAX_TOWN_CENTER_DISTANCE_KM = 25;
+const NO_MATCH = { areas: [], matchesWholeText: false };
 
 type PostalRow = Row<'postal_codes'> & { code_key: string };
 type PostalArea = PostalRow & Pick<Row<'towns'>, 'name_es' | 'name_en' | 'name_keys' | 'population'>;
@@ -71,38 +72,44 @@ async function addTownDetails(connection: Connection, rows: PostalRow[]): Promis
 
 function filterByQualifier(areas: PostalArea[], qualifier: string): PostalArea[] {
   const countries = findCountries(qualifier);
-  const matchingAreas = areas.filter(
+  return areas.filter(
     (area) =>
       countries.includes(area.country) ||
       area.name_keys.some((nameKey) => nameKey.startsWith(qualifier) || qualifier.startsWith(`${nameKey} `)),
   );
-  return matchingAreas.length > 0 ? matchingAreas : areas;
 }
 
-/** Finds the postal code in `text`: its largest town in each country, nearest or largest first. */
+/** Keeps the largest town of each country, nearest or largest first. */
+function rankAreas(areas: PostalArea[], position: Position | null): PostalArea[] {
+  const largestAreas = areas
+    .toSorted((first, second) => second.population - first.population)
+    .filter((area, index, sorted) => sorted.findIndex(({ country }) => country === area.country) === index);
+  if (!position) return largestAreas;
+  return largestAreas.toSorted(
+    (first, second) => computeDistanceKm(position, first) - computeDistanceKm(position, second),
+  );
+}
+
+/** Finds the postal code in `text`. `matchesWholeText` is false if the other words name something else. */
 export async function searchPostalCodes(
   connection: Connection,
   text: string,
   position: Position | null,
-): Promise<PostalArea[]> {
+): Promise<{ areas: PostalArea[]; matchesWholeText: boolean }> {
   const interpretations = listInterpretations(text);
-  if (interpretations.length === 0) return [];
+  if (interpretations.length === 0) return NO_MATCH;
   const rows = await loadPostalRows(
     connection,
     interpretations.map(({ codeKey }) => codeKey),
   );
   const match = interpretations.find(({ codeKey }) => rows.some((row) => row.code_key === codeKey));
-  if (!match) return [];
+  if (!match) return NO_MATCH;
 
   const candidates = await addTownDetails(
     connection,
     rows.filter((row) => row.code_key === match.codeKey),
   );
-  const areas = filterByQualifier(candidates, match.qualifier)
-    .toSorted((first, second) => second.population - first.population)
-    .filter((area, index, sorted) => sorted.findIndex(({ country }) => country === area.country) === index);
-  if (!position) return areas;
-  return areas.toSorted(
-    (first, second) => computeDistanceKm(position, first) - computeDistanceKm(position, second),
-  );
+  const qualifiedAreas = filterByQualifier(candidates, match.qualifier);
+  const matchesWholeText = qualifiedAreas.length > 0;
+  return { areas: rankAreas(matchesWholeText ? qualifiedAreas : candidates, position), matchesWholeText };
 }
