@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { useTestServer, type TestMember } from '../support/server';
-import { addRanks, createDishes, createList, getRankedIds, hideTarget, mergeDish } from './list-fixtures';
+import {
+  addRanks,
+  createDishes,
+  createList,
+  getRankedIds,
+  hideAsModerator,
+  mergeDish,
+} from '../support/lists';
 
 const server = useTestServer();
 let owner: TestMember;
@@ -149,7 +156,7 @@ describe('hidden dishes', () => {
   test('leave no gap in the served ranks', async () => {
     const list = await createList(owner, [dishA, dishB, dishC]);
 
-    await hideTarget(server, 'dish', dishB);
+    await hideAsModerator(server, 'dish', dishB);
 
     expect(await getRankedIds(owner, list.path)).toEqual(addRanks([dishA, dishC]));
   });
@@ -158,14 +165,14 @@ describe('hidden dishes', () => {
     const { dish } = await owner.publishReview();
     await createList(owner, [dish.id, dishA]);
 
-    await hideTarget(server, 'place', dish.placeId);
+    await hideAsModerator(server, 'place', dish.placeId);
 
     expect((await owner.get('/me/lists')).items).toMatchObject([{ itemCount: 1, coverPhotos: [] }]);
   });
 
   test('return to their rank when restored after a reorder', async () => {
     const list = await createList(owner, [dishA, dishB, dishC]);
-    const restoreDish = await hideTarget(server, 'dish', dishB);
+    const restoreDish = await hideAsModerator(server, 'dish', dishB);
     await owner.put(`${list.path}/order`, { dishIds: [dishC, dishA] });
 
     await restoreDish();
@@ -175,7 +182,7 @@ describe('hidden dishes', () => {
 
   test('make room in a full list', async () => {
     const list = await createLongList(100);
-    await hideTarget(server, 'dish', list.dishIds[0]);
+    await hideAsModerator(server, 'dish', list.dishIds[0]);
 
     await owner.put(`${list.path}/items/${dishA}`);
 

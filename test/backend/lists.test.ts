@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { useTestServer, type TestMember } from '../support/server';
-import { createDishes, createList, hideTarget } from './list-fixtures';
+import { createDishes, createList, hideAsModerator } from '../support/lists';
 
 const server = useTestServer();
 let owner: TestMember;
@@ -117,8 +117,8 @@ describe('browsing', () => {
 describe.each<[string, (list: { id: string; path: string }) => Promise<unknown>]>([
   ['is private', (list) => owner.patch(list.path, { visibility: 'private' })],
   ['is deleted', (list) => owner.delete(list.path)],
-  ['is hidden', (list) => hideTarget(server, 'list', list.id)],
-  ['has a hidden owner', () => hideTarget(server, 'user', owner.id)],
+  ['is hidden', (list) => hideAsModerator(server, 'list', list.id)],
+  ['has a hidden owner', () => hideAsModerator(server, 'user', owner.id)],
   ['has an owner who blocks the reader', () => owner.put(`/users/${reader.id}/block`)],
 ])('a list that %s', (_state, makeUnavailable) => {
   test('looks the same as an unknown list', async () => {

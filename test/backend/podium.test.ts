@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { useTestServer, type TestMember } from '../support/server';
-import { addRanks, createDishes, hideTarget, mergeDish } from './list-fixtures';
+import { addRanks, createDishes, hideAsModerator, mergeDish } from '../support/lists';
 
 const server = useTestServer();
 let member: TestMember;
@@ -52,13 +52,13 @@ test('concurrent updates leave exactly one of the requested Podiums', async () =
 });
 
 test('a hidden dish leaves no gap in the served positions', async () => {
-  await hideTarget(server, 'dish', dishA);
+  await hideAsModerator(server, 'dish', dishA);
 
   expect(await getPositionedIds()).toEqual(addRanks([dishB, dishC]));
 });
 
 test('a restored dish returns to its position after the others were swapped', async () => {
-  const restoreDish = await hideTarget(server, 'dish', dishA);
+  const restoreDish = await hideAsModerator(server, 'dish', dishA);
   await sendPodium([dishC, dishB]);
 
   await restoreDish();
@@ -67,7 +67,7 @@ test('a restored dish returns to its position after the others were swapped', as
 });
 
 test('a restored dish stays out when three others fill the Podium', async () => {
-  const restoreDish = await hideTarget(server, 'dish', dishA);
+  const restoreDish = await hideAsModerator(server, 'dish', dishA);
   await sendPodium([dishB, dishC, dishD]);
 
   await restoreDish();

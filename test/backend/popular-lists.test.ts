@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { MADRID, moveNorth } from '../support/client';
 import { useTestServer, type TestMember } from '../support/server';
-import { createDishes, createList, hideTarget } from './list-fixtures';
+import { createDishes, createList, hideAsModerator } from '../support/lists';
 
 const LIMA = { lat: -12.0464, lng: -77.0428 };
 
@@ -25,7 +25,7 @@ beforeAll(async () => {
   await createSavedList('Empty', [], 2);
   await createSavedList('Only a hidden dish', [hiddenDishId], 2);
   await createList(owner, limaDishIds, { title: 'Private', visibility: 'private' });
-  await hideTarget(server, 'dish', hiddenDishId);
+  await hideAsModerator(server, 'dish', hiddenDishId);
 });
 
 async function getPopularTitles(client: Pick<TestMember, 'get'>, position = {}) {

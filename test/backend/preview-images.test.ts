@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createPhoto } from '../support/photos';
 import { useTestServer, type TestMember } from '../support/server';
-import { createList } from './list-fixtures';
+import { createList } from '../support/lists';
 
 const server = useTestServer();
 let author: TestMember;

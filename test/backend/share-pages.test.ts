@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SHARE_TARGETS } from '@platazo/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { useTestServer } from '../support/server';
-import { createList, hideTarget, mergeDish } from './list-fixtures';
+import { createList, hideAsModerator, mergeDish } from '../support/lists';
 
 const MARKUP = '"><script>alert(1)</script>';
 
@@ -142,11 +142,11 @@ describe('unavailable content', () => {
       'made private',
       ({ author, ids }) => author.patch(`/lists/${ids.list}`, { visibility: 'private' }),
     ],
-    ['list', 'hidden', ({ ids }) => hideTarget(server, 'list', ids.list)],
+    ['list', 'hidden', ({ ids }) => hideAsModerator(server, 'list', ids.list)],
     ['review', 'deleted', ({ author, ids }) => author.delete(`/reviews/${ids.review}`)],
-    ['review', 'hidden', ({ ids }) => hideTarget(server, 'review', ids.review)],
-    ['dish', 'hidden', ({ ids }) => hideTarget(server, 'dish', ids.dish)],
-    ['profile', 'hidden', ({ ids }) => hideTarget(server, 'user', ids.profile)],
+    ['review', 'hidden', ({ ids }) => hideAsModerator(server, 'review', ids.review)],
+    ['dish', 'hidden', ({ ids }) => hideAsModerator(server, 'dish', ids.dish)],
+    ['profile', 'hidden', ({ ids }) => hideAsModerator(server, 'user', ids.profile)],
     ['profile', 'deleted', ({ author }) => author.delete('/me')],
   ])(
     'a %s that is %s looks unknown at once, as does its cached preview',

@@ -70,10 +70,10 @@ async function buildValidBody(route: string, { server, ids, clients }: Scenario)
     'POST /dishes/:id/merge': { intoId: ids.otherDish },
     'PATCH /places/:id': { name: 'Casa Vieja' },
     'POST /places/:id/merge': { intoId: ids.otherPlace },
-    'POST /delete-account': { address: email },
-    'POST /delete-account/resend': { address: email },
-    'POST /delete-account/code': { address: clients.owner.email, code: '123456' },
-    'POST /delete-account/confirm': { address: clients.owner.email, code: '123456' },
+    'POST /delete-account': { recipient: email },
+    'POST /delete-account/resend': { recipient: email },
+    'POST /delete-account/code': { recipient: clients.owner.email, code: '123456' },
+    'POST /delete-account/confirm': { recipient: clients.owner.email, code: '123456' },
   }[route];
 }
 

@@ -8,6 +8,7 @@ import type { Row } from './tables';
 import {
   buildPhotoUrl,
   buildUserSummary,
+  existsPerRow,
   isUserVisible,
   selectUserSummary,
   type UserSummaryRow,
@@ -69,7 +70,7 @@ export async function loadListSummaries(
     select lists.id, lists.title, lists.description, lists.visibility, lists.save_count, lists.created_at,
       lists.updated_at, ${selectUserSummary(viewerId)},
       (select count(*)::int from list_items where list_id = lists.id and ${isDishVisible('list_items.dish_id')}) as item_count,
-      exists(select from saved_lists where user_id = ${viewerId} and list_id = lists.id) as is_saved,
+      ${existsPerRow(sql`select from saved_lists where user_id = ${viewerId} and list_id = lists.id`)} as is_saved,
       array(
         select to_json(cover) from list_items, ${selectDishCover(viewerId, 'list_items.dish_id')} as cover
         where list_id = lists.id order by rank limit ${sql.lit(MAX_COVER_COUNT)}

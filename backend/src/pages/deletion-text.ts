@@ -23,11 +23,11 @@ const en = {
   cancel: 'Keep my account',
   doneTitle: 'All done',
   formatStep: (step: number) => `Step ${step} of 3`,
-  formatCodeSent: (address: string) =>
-    `Enter the code that we sent to ${address}. It lasts ${lifetimeMinutes} minutes.`,
-  formatQuestion: (address: string) => `Delete the account of ${address}?`,
-  formatDone: (address: string) =>
-    `There is now no Platazo account for ${address}. If you also signed up with another address, repeat these steps with that one.`,
+  formatCodeSent: (recipient: string) =>
+    `Enter the code that we sent to ${recipient}. It lasts ${lifetimeMinutes} minutes.`,
+  formatQuestion: (recipient: string) => `Delete the account of ${recipient}?`,
+  formatDone: (recipient: string) =>
+    `There is now no Platazo account for ${recipient}. If you also signed up with another address, repeat these steps with that one.`,
 };
 
 const es: typeof en = {
@@ -51,11 +51,11 @@ const es: typeof en = {
   cancel: 'Conservar mi cuenta',
   doneTitle: 'Hecho',
   formatStep: (step) => `Paso ${step} de 3`,
-  formatCodeSent: (address) =>
-    `Escribe el código que hemos enviado a ${address}. Dura ${lifetimeMinutes} minutos.`,
-  formatQuestion: (address) => `¿Eliminar la cuenta de ${address}?`,
-  formatDone: (address) =>
-    `Ya no hay ninguna cuenta de Platazo con ${address}. Si también te registraste con otra dirección, repite estos pasos con ella.`,
+  formatCodeSent: (recipient) =>
+    `Escribe el código que hemos enviado a ${recipient}. Dura ${lifetimeMinutes} minutos.`,
+  formatQuestion: (recipient) => `¿Eliminar la cuenta de ${recipient}?`,
+  formatDone: (recipient) =>
+    `Ya no hay ninguna cuenta de Platazo con ${recipient}. Si también te registraste con otra dirección, repite estos pasos con ella.`,
 };
 
 export const DELETION_TEXT = { en, es };

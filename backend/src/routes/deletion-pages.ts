@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { AppContext } from '../context';
 import { prepareErrorReply } from '../http/error-handler';
 import {
-  buildAddressPage,
+  buildRecipientPage,
   buildCodePage,
   buildConfirmationPage,
   buildDeletedPage,
@@ -21,7 +21,7 @@ type PageBuilder = (form: DeletionForm, locale: PageLocale) => WebPage;
 
 // Accepts anything, so that a form with an error can be shown again as it was typed.
 const typedField = z.string().overwrite(sanitizeLine).catch('');
-const formSchema = z.object({ address: typedField, code: typedField }).catch({ address: '', code: '' });
+const formSchema = z.object({ recipient: typedField, code: typedField }).catch({ recipient: '', code: '' });
 
 function sendStep(reply: FastifyReply, buildPage: PageBuilder, errorMessage?: string): FastifyReply {
   const form = { ...formSchema.parse(reply.request.body), errorMessage };
@@ -33,21 +33,22 @@ function defineStepOptions(rateLimitBucket: 'signInCode' | 'signIn', buildRetryP
     ...PAGE_ROUTE_OPTIONS,
     config: { ...PAGE_ROUTE_OPTIONS.config, rateLimitBucket },
     errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-      sendStep(reply, buildRetryPage, prepareErrorReply(error, request, reply).message);
+      const { message } = prepareErrorReply(error, request, reply, getPageLocale(request).language);
+      sendStep(reply, buildRetryPage, message);
     },
   };
 }
 
-/** Every step answers the same whether or not the address has an account. */
+/** Every step answers the same whether or not the recipient has an account. */
 export async function registerDeletionPages(app: FastifyInstance, context: AppContext): Promise<void> {
   await app.register(formbody);
   const isSmsEnabled = context.smsSender !== null;
-  const buildFirstPage: PageBuilder = (form, locale) => buildAddressPage(form, isSmsEnabled, locale);
+  const buildFirstPage: PageBuilder = (form, locale) => buildRecipientPage(form, isSmsEnabled, locale);
 
   function parseContact(request: FastifyRequest) {
-    const { address } = formSchema.parse(request.body);
-    const isPhone = isSmsEnabled && !/[@\p{L}]/u.test(address);
-    return isPhone ? { phone: phoneField.parse(address) } : { email: emailField.parse(address) };
+    const { recipient } = formSchema.parse(request.body);
+    const isPhone = isSmsEnabled && !/[@\p{L}]/u.test(recipient);
+    return isPhone ? { phone: phoneField.parse(recipient) } : { email: emailField.parse(recipient) };
   }
 
   async function verifyContact(request: FastifyRequest) {
@@ -67,7 +68,7 @@ export async function registerDeletionPages(app: FastifyInstance, context: AppCo
     app.get(path, PAGE_ROUTE_OPTIONS, async (_request, reply) => sendStep(reply, buildFirstPage));
   }
 
-  app.post(DELETION_PATHS.address, defineStepOptions('signInCode', buildFirstPage), sendCode);
+  app.post(DELETION_PATHS.recipient, defineStepOptions('signInCode', buildFirstPage), sendCode);
   app.post(DELETION_PATHS.resend, defineStepOptions('signInCode', buildCodePage), sendCode);
 
   app.post(DELETION_PATHS.code, defineStepOptions('signIn', buildCodePage), async (request, reply) => {

@@ -14,8 +14,8 @@ import { registerDeletionPages } from './deletion-pages';
 import { registerSharePages } from './share-pages';
 
 function sendErrorPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message } = prepareErrorReply(error, request, reply);
   const locale = getPageLocale(request);
+  const { code, message } = prepareErrorReply(error, request, reply, locale.language);
   sendPage(
     reply,
     code === 'not_found' ? buildNotFoundPage(locale) : buildNoticePage(locale.text.errorTitle, message),

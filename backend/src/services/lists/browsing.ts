@@ -10,6 +10,7 @@ import type { AppContext } from '../../context';
 import { queryPrepared } from '../../db/connection';
 import { isDishVisible, isListVisible, loadListSummaries } from '../../db/lists';
 import { buildPage, decodeTimeCursor, type TimeKey } from '../../db/paging';
+import { existsPerRow } from '../../db/users';
 import { BASE_GRID } from '../../geo/grid';
 
 const POPULAR_LIST_COUNT = 10;
@@ -21,7 +22,7 @@ export async function listOwnLists(context: AppContext, userId: string, dishId: 
   const rows = await queryPrepared(
     context,
     sql<{ id: string; contains_dish: boolean }>`
-    select id, exists(select from list_items where list_id = lists.id and dish_id = ${dishId}) as contains_dish
+    select id, ${existsPerRow(sql`select from list_items where list_id = lists.id and dish_id = ${dishId}`)} as contains_dish
     from lists where owner_id = ${userId} order by updated_at desc, id`,
   );
   const containsDishById = new Map(rows.map((row) => [row.id, row.contains_dish]));

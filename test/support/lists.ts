@@ -1,4 +1,6 @@
-import type { TestMember, TestServer } from '../support/server';
+import type { ReportTargetType } from '@platazo/contract';
+import { hideTarget } from './moderation';
+import type { TestMember, TestServer } from './server';
 
 /** Inserts dishes without reviews at one new place, which is much faster than publishing them. */
 export async function createDishes(
@@ -33,11 +35,10 @@ export function addRanks(dishIds: string[]) {
   return dishIds.map((dishId, index) => [index + 1, dishId]);
 }
 
-/** Hides a target as a moderator does, and returns a function that restores it. */
-export async function hideTarget(server: TestServer, targetType: string, targetId: string) {
+/** Returns a function that restores the target. */
+export async function hideAsModerator(server: TestServer, targetType: ReportTargetType, targetId: string) {
   const moderator = await server.createMember({ role: 'moderator' });
-  const report = await moderator.post('/reports', { targetType, targetId, reason: 'spam' });
-  await moderator.post(`/reports/${report.id}/hide`);
+  const report = await hideTarget(moderator, targetType, targetId);
   return () => moderator.post(`/reports/${report.id}/restore`);
 }
 
