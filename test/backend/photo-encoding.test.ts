@@ -58,6 +58,16 @@ async function createHeicHeader(): Promise<Buffer> {
   return Buffer.from(avif.toString('latin1').replaceAll('avif', 'heic'), 'latin1');
 }
 
+/** sharp cannot encode HDR, so this rewrites the `colr` box of an AVIF file to BT.2020 primaries and PQ transfer. */
+async function createHdrAvif(color: number[]): Promise<Buffer> {
+  const avif = await createQuadrantImage([color, color, color, color])
+    .withIccProfile('srgb')
+    .avif({ effort: 0, quality: 90 })
+    .toBuffer();
+  avif.set([...Buffer.from('colrnclx'), 0, 9, 0, 16, 0, 6, 0x80], avif.indexOf('colrrICC'));
+  return avif;
+}
+
 describe('an accepted photo', () => {
   test('is served as 4:5 WebP in three sizes', async () => {
     const { url } = await member.uploadPhoto(await createPhoto({ width: 2000, height: 1500 }));
@@ -101,6 +111,17 @@ describe('an accepted photo', () => {
     const jpeg = await createQuadrantImage(storedQuadrants).withMetadata({ orientation }).jpeg().toBuffer();
 
     expect(await uploadAndReadQuadrants(jpeg)).toEqual(UPRIGHT_QUADRANTS.flat());
+  });
+
+  test('is converted to sRGB from an HDR AVIF', async () => {
+    // Pure red at 203 nits, which would be a dull brown if shown unconverted.
+    const avif = await createHdrAvif([136, 83, 56]);
+
+    const photo = await downloadPhoto((await member.uploadPhoto(avif)).url);
+
+    const topLeftPixel = (await photo.raw().toBuffer()).subarray(0, 3);
+    expect(topLeftPixel[0]).toBeGreaterThan(200);
+    expect(Math.max(...topLeftPixel.subarray(1))).toBeLessThan(40);
   });
 
   test('is white where it was transparent', async () => {
@@ -153,7 +174,7 @@ describe('a refused upload names its cause', () => {
       'a progressive JPEG of 60 megapixels',
       () => createJpegHeader(10_000, 6000, { progressive: true }),
       413,
-      '53 megapixels',
+      '42 megapixels',
     ],
     ['a thin strip', () => createPhoto({ width: 10, height: 101 }), 400, '10 times'],
   ])('%s', async (_description, createContent, status, cause) => {

@@ -2,6 +2,7 @@ import { LIMITS, PHOTO_ASPECT_RATIO, PHOTO_WIDTHS, type PhotoSize } from '@plata
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
+import { toneMapAvif } from './tone-mapping';
 import { isCostlyToDecode, readValidMetadata, rejectUnreadable, type PhotoInput } from './validation';
 
 export interface EncodedPhoto {
@@ -12,6 +13,7 @@ export interface EncodedPhoto {
 const WEBP_QUALITY: Record<PhotoSize, number> = { small: 70, medium: 76, large: 78 };
 const THUMBHASH_WIDTH = 32;
 
+// Concurrency bounds memory: two ordinary photos at a time, or one costly photo.
 const limitDecoding = pLimit(2);
 const limitCostlyDecoding = pLimit(1);
 sharp.cache(false);
@@ -24,7 +26,8 @@ function computeOutputWidth({ autoOrient }: Metadata): number {
   return Math.max(PHOTO_WIDTHS.small, Math.floor(cropWidth / 4) * 4);
 }
 
-async function transcodePhoto(input: PhotoInput, outputWidth: number): Promise<EncodedPhoto> {
+async function transcodePhoto(input: PhotoInput, metadata: Metadata): Promise<EncodedPhoto> {
+  const outputWidth = computeOutputWidth(metadata);
   // Raw pixels carry no metadata, so no EXIF or XMP can reach the output.
   const { data, info } = await sharp(input, { limitInputPixels: LIMITS.maxPhotoPixels, failOn: 'error' })
     .autoOrient()
@@ -34,9 +37,10 @@ async function transcodePhoto(input: PhotoInput, outputWidth: number): Promise<E
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(rejectUnreadable);
+  const pixels = metadata.format === 'heif' ? await toneMapAvif(input, data) : data;
 
   const resizePixels = (width: number) =>
-    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } }).resize(
+    sharp(pixels, { raw: { width: info.width, height: info.height, channels: info.channels } }).resize(
       getDimensions(Math.min(width, outputWidth)),
     );
   const encodeSize = (size: PhotoSize) =>
@@ -55,6 +59,7 @@ async function transcodePhoto(input: PhotoInput, outputWidth: number): Promise<E
 /** Validates a photo by its content and returns it upright, cropped to 4:5 and encoded in every size. */
 export async function encodePhoto(input: PhotoInput): Promise<EncodedPhoto> {
   const metadata = await readValidMetadata(input);
-  const transcode = () => limitDecoding(() => transcodePhoto(input, computeOutputWidth(metadata)));
-  return isCostlyToDecode(metadata) ? limitCostlyDecoding(transcode) : transcode();
+  const transcode = () => limitDecoding(() => transcodePhoto(input, metadata));
+  // A costly photo also takes the second slot. Its own queue keeps it from delaying every ordinary photo.
+  return isCostlyToDecode(metadata) ? limitCostlyDecoding(() => limitDecoding(transcode)) : transcode();
 }

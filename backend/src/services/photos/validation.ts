@@ -8,8 +8,8 @@ export type PhotoInput = string | Buffer;
 const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WEBP', 'AVIF'];
 /** sharp scales before it crops, so a thin strip of a few kilobytes would grow to gigabytes. */
 const MAX_SIDE_RATIO = 10;
-const MAX_FRAME_BYTES = 320_000_000;
-const COSTLY_FRAME_BYTES = 16_000_000;
+const MAX_DECODING_BYTES = 256_000_000;
+const COSTLY_DECODING_BYTES = 16_000_000;
 const COSTLY_PIXEL_COUNT = 16_000_000;
 
 // Reading the metadata of an SVG file would parse the whole document.
@@ -24,16 +24,19 @@ function getFormatName({ format, compression }: Metadata): string {
   return compression === 'av1' ? 'AVIF' : 'HEIC';
 }
 
-/** The worst-case memory per pixel of decoders that hold the whole frame; 0 for those that stream rows. */
-function getFrameBytesPerPixel({ format, isProgressive, channels }: Metadata): number {
-  if (format === 'heif') return 26;
-  if (format === 'webp') return 5;
-  return isProgressive ? 2 * channels : 0;
+/** The decoder's worst-case memory per pixel. It is 0 for files that stream through a small buffer. */
+function estimateBytesPerPixel({ format, isProgressive, channels, depth }: Metadata): number {
+  const isEightBit = depth === 'uchar';
+  if (format === 'heif') return isEightBit ? 20 : 26;
+  if (isProgressive) return channels * (isEightBit ? 2 : 3);
+  return format === 'webp' || !isEightBit ? 5 : 0;
 }
 
 export function isCostlyToDecode(metadata: Metadata): boolean {
   const pixelCount = metadata.width * metadata.height;
-  return pixelCount > COSTLY_PIXEL_COUNT || pixelCount * getFrameBytesPerPixel(metadata) > COSTLY_FRAME_BYTES;
+  return (
+    pixelCount > COSTLY_PIXEL_COUNT || pixelCount * estimateBytesPerPixel(metadata) > COSTLY_DECODING_BYTES
+  );
 }
 
 /** Reads only the header of a photo, and fails unless the photo can be decoded in bounded memory. */
@@ -46,9 +49,9 @@ export async function readValidMetadata(input: PhotoInput): Promise<Metadata> {
   if (Math.max(width / height, height / width) > MAX_SIDE_RATIO)
     throw new ApiError('photo_too_narrow', { maxRatio: MAX_SIDE_RATIO });
 
-  const bytesPerPixel = getFrameBytesPerPixel(metadata);
-  if (width * height * bytesPerPixel > MAX_FRAME_BYTES) {
-    const maxMegapixels = Math.floor(MAX_FRAME_BYTES / bytesPerPixel / 1e6);
+  const bytesPerPixel = estimateBytesPerPixel(metadata);
+  if (width * height * bytesPerPixel > MAX_DECODING_BYTES) {
+    const maxMegapixels = Math.floor(MAX_DECODING_BYTES / bytesPerPixel / 1e6);
     throw new ApiError('photo_too_many_pixels_for_format', { format, maxMegapixels });
   }
   return metadata;
