@@ -148,6 +148,12 @@ describe('merging dishes', () => {
     expect(await getDish(source.dish.id)).toMatchObject({ id: lastSurvivor.dish.id, reviewCount: 3 });
   });
 
+  test('the share link of the merged dish shows the survivor', async () => {
+    await mergeDish(source.dish.id, survivor.dish.id);
+
+    expect(await server.guest.get(`/s/dish/${source.dish.id}`)).toContain('Patatas bravas');
+  });
+
   test('a repeated merge succeeds and is logged once', async () => {
     await mergeDish(source.dish.id, survivor.dish.id);
     await mergeDish(source.dish.id, survivor.dish.id);
@@ -221,6 +227,12 @@ describe('merging places', () => {
     await mergePlace(survivorId, lastSurvivor.id);
 
     expect((await ana.post('/reviews', queuedBody)).dish.placeId).toBe(lastSurvivor.id);
+  });
+
+  test('the id of the merged place leads to the survivor', async () => {
+    await mergePlace(placeId, survivorId);
+
+    expect((await server.guest.get(`/places/${placeId}`)).id).toBe(survivorId);
   });
 
   test('a hidden dish stays hidden at the survivor', async () => {

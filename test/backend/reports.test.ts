@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { hideTarget, reportTarget } from '../support/moderation';
 import { createPhoto } from '../support/photos';
 import { useTestServer, type TestMember } from '../support/server';
+import { connectSocket } from '../support/sockets';
 
 const server = useTestServer();
 let moderator: TestMember;
@@ -211,6 +212,15 @@ describe('decisions', () => {
       { type: 'restored', ...notice },
       { type: 'hidden', ...notice },
     ]);
+  });
+
+  test("a hide is announced on the author's socket", async () => {
+    const { report } = await publishReportedReview();
+    const { events } = await connectSocket(server.url, author.token);
+
+    await moderator.post(`/reports/${report.id}/hide`);
+
+    await expect.poll(() => events.map((event) => event.name)).toContain('activity:new');
   });
 
   test('hiding a place tells the authors of its reviews', async () => {

@@ -4,12 +4,10 @@ import type { TestServer } from './server';
 /** Returns the names of the tables in which any column of any row contains one of `texts`, ignoring case. */
 export async function findTablesContaining(server: TestServer, texts: string[]): Promise<string[]> {
   const tables = await server.query(`select tablename from pg_tables where schemaname = 'public' order by 1`);
-  const patterns = texts.map((text) => `%${text}%`);
+  const pattern = texts.join('|');
   const tableNames = [];
   for (const { tablename } of tables) {
-    const rows = await server.query(`select from ${tablename} as entry where entry::text ilike any($1)`, [
-      patterns,
-    ]);
+    const rows = await server.query(`select from ${tablename} as entry where entry::text ~* $1`, [pattern]);
     if (rows.length > 0) tableNames.push(tablename);
   }
   return tableNames;

@@ -6,12 +6,11 @@ import { lockDishesWhere } from '../reviews/locking';
 
 /** Detaches the reports that moderators still need from the user. The other reports cascade with the user. */
 async function anonymizeReports(transaction: Transaction, userId: string): Promise<void> {
-  // A hide can only be undone through its report.
+  // A hide can only be undone through its report. Updating the others too makes a concurrent hide wait.
   await transaction
     .updateTable('reports')
-    .set({ reporter_id: null, comment: null })
+    .set({ reporter_id: sql`case when status = 'hidden' then null else reporter_id end`, comment: null })
     .where('reporter_id', '=', userId)
-    .where('status', '=', 'hidden')
     .execute();
   // In the preview of a dish, only the cover photo is the user's.
   await transaction
@@ -20,6 +19,18 @@ async function anonymizeReports(transaction: Transaction, userId: string): Promi
     .where('preview_author_id', '=', userId)
     .where('target_type', '=', 'dish')
     .execute();
+}
+
+/** `saved_lists` has no foreign key to `lists`, so other users' saves do not cascade. */
+async function deleteListsWithSaves(transaction: Transaction, userId: string): Promise<void> {
+  const lists = await transaction
+    .deleteFrom('lists')
+    .where('owner_id', '=', userId)
+    .returning('id')
+    .execute();
+  await sql`delete from saved_lists where list_id = any(${lists.map((list) => list.id)}::uuid[])`.execute(
+    transaction,
+  );
 }
 
 /** Deletes those of `dishIds` that no review, list or Podium references, and the records that quote their names. */
@@ -49,12 +60,11 @@ async function deleteUnreferencedDishes(transaction: Transaction, dishIds: strin
  */
 export async function removeAccount({ db, realtime }: AppContext, userId: string): Promise<void> {
   await runTransaction(db, async (transaction) => {
-    // FOR UPDATE also blocks every insert that references the user.
     const user = await transaction
       .selectFrom('users')
       .select(['email', 'phone'])
       .where('id', '=', userId)
-      .forUpdate()
+      .forNoKeyUpdate()
       .executeTakeFirst();
     if (!user) return;
 
@@ -65,10 +75,7 @@ export async function removeAccount({ db, realtime }: AppContext, userId: string
         union select id from dishes where created_by = ${userId})`,
     );
     await anonymizeReports(transaction, userId);
-    await transaction
-      .deleteFrom('saved_lists')
-      .where('list_id', 'in', transaction.selectFrom('lists').select('id').where('owner_id', '=', userId))
-      .execute();
+    await deleteListsWithSaves(transaction, userId);
     await transaction
       .deleteFrom('sign_in_codes')
       .where('recipient', '=', user.email ?? user.phone)
