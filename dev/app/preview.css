@@ -70,6 +70,12 @@
   isolation: isolate;
 }
 
+.preview-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  background: #070405;
+  color: #a99482;
+  font-size: 10px;
+}
+
 @media (min-width: 960px) {
   .preview-panel {
     display: grid;

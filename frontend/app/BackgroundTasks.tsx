@@ -49,10 +49,14 @@ export function BackgroundTasks() {
   useEffect(() => void invalidateEndpoints(services.queryClient, LOCALIZED_ENDPOINTS), [language, services]);
 
   useEffect(() => {
+    function refreshPosition() {
+      if (services.store.getState().preferences.hasAskedForLocation)
+        void locateDevice(services, { canPrompt: false });
+    }
+    refreshPosition();
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
-      const hasLocatedBefore = services.store.getState().location.status !== 'locating';
-      if (state === 'active' && hasLocatedBefore) void locateDevice(services, { canPrompt: false });
+      if (state === 'active') refreshPosition();
     });
     return () => subscription.remove();
   }, [services]);

@@ -10,7 +10,13 @@ import { StackNavigator } from './StackNavigator';
 
 const THEME: Theme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, primary: colors.gold, background: colors.page, card: colors.page },
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.gold,
+    background: colors.page,
+    card: colors.page,
+    border: colors.edgeFocused,
+  },
 };
 
 /** The pages to start from after a session ends. Without them, the link that launched the app would open again. */

@@ -27,14 +27,13 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   OwnProfile: 'person',
 };
 
-/** Locates the device when the tabs first show, so that a shared link opens without a permission prompt. */
-function useInitialLocation(): void {
+/** Asks when the tabs first show, so that neither onboarding nor a shared link meets a permission prompt. */
+function useLocationPrompt(): void {
   const services = useServices();
   useFocusEffect(
     useCallback(() => {
-      const { location, preferences } = services.store.getState();
-      if (location.status === 'locating')
-        void locateDevice(services, { canPrompt: !preferences.hasAskedForLocation });
+      if (!services.store.getState().preferences.hasAskedForLocation)
+        void locateDevice(services, { canPrompt: true });
     }, [services]),
   );
 }
@@ -43,7 +42,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const draftCount = useAppSelector((state) => selectOwnDrafts(state).length);
-  useInitialLocation();
+  useLocationPrompt();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -76,7 +75,7 @@ export function TabNavigator() {
 const { fontFamily, fontSize, lineHeight } = typography.small;
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 2, borderTopWidth: 1, borderTopColor: colors.edgeFocused, backgroundColor: colors.page },
+  bar: { paddingTop: 2, borderTopWidth: 1 },
   label: { fontFamily, fontSize, lineHeight, fontWeight: 'normal', marginTop: 2 },
   badge: {
     fontFamily,
@@ -95,5 +94,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.clear,
   },
-  litIconBox: { borderColor: colors.edge, backgroundColor: colors.secondaryFill },
+  litIconBox: { borderColor: colors.selected, backgroundColor: colors.activeTabFill },
 });

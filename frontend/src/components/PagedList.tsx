@@ -28,7 +28,11 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
   if (!query.hasNextPage || !isOnline) return null;
   if (query.error)
     return <TextButton icon="refresh" label={t('status.loadMore')} onPress={query.fetchNextPage} />;
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.gold} style={styles.spinner} />;
+  return (
+    query.isFetchingNextPage && (
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.gold} style={styles.spinner} />
+    )
+  );
 }
 
 /** A virtualized, endlessly paged list with pull to refresh and every query state. */

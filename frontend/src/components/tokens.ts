@@ -17,6 +17,7 @@ export const colors = {
   figure: '#FFD06A',
   gold: '#F6C76A',
   activeTab: '#FFC45A',
+  activeTabFill: '#3E1C0A',
   onGold: '#1B0F06',
   primary: '#C24608',
   primaryShade: '#A63A05',

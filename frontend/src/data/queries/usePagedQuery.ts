@@ -17,6 +17,7 @@ export interface PagedQuery<Item> {
   error: Error | null;
   hasNextPage: boolean;
   isRefetching: boolean;
+  isFetchingNextPage: boolean;
   fetchNextPage(): void;
   /** Starts again from the first page. */
   refetch(): Promise<unknown>;
@@ -39,19 +40,20 @@ export function usePagedQuery<E extends PagedEndpoint>(
   const queryKey = buildQueryKey(endpoint, input, 'paged');
   const shouldRefetch = ({ state }: { state: { status: string } }) =>
     !holdsPosition || state.status === 'error';
-  const { data, error, hasNextPage, fetchNextPage, refetch, isRefetching } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.call(endpoint, { ...input, query: { ...(input.query as object), cursor } }, signal) as Promise<
-        PageOf<E>
-      >,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: isEnabled,
-    placeholderData: keepsPreviousResults ? keepPreviousData : undefined,
-    refetchOnWindowFocus: shouldRefetch,
-    refetchOnReconnect: shouldRefetch,
-  });
+  const { data, error, hasNextPage, fetchNextPage, refetch, isRefetching, isFetchingNextPage } =
+    useInfiniteQuery({
+      queryKey,
+      queryFn: ({ pageParam: cursor, signal }) =>
+        api.call(endpoint, { ...input, query: { ...(input.query as object), cursor } }, signal) as Promise<
+          PageOf<E>
+        >,
+      initialPageParam: null as string | null,
+      getNextPageParam: (page) => page.nextCursor,
+      enabled: isEnabled,
+      placeholderData: keepsPreviousResults ? keepPreviousData : undefined,
+      refetchOnWindowFocus: shouldRefetch,
+      refetchOnReconnect: shouldRefetch,
+    });
   const pages = isUnavailableError(error) ? undefined : data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 
@@ -61,6 +63,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     error,
     hasNextPage,
     isRefetching,
+    isFetchingNextPage,
     fetchNextPage() {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

@@ -57,7 +57,9 @@ function TranslatableNote({ review, numberOfLines }: ReviewNoteProps) {
 export function ReviewNote({ review, numberOfLines }: ReviewNoteProps) {
   const language = useLanguage();
   if (!review.note) return null;
-  if (review.lang === language) return <Text numberOfLines={numberOfLines}>{review.note}</Text>;
+  const hasLetters = /\p{L}/u.test(review.note);
+  if (review.lang === language || !hasLetters)
+    return <Text numberOfLines={numberOfLines}>{review.note}</Text>;
   return <TranslatableNote review={review} numberOfLines={numberOfLines} />;
 }
 
