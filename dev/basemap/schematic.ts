@@ -11,7 +11,7 @@ interface Landmark {
   coordinates: string;
 }
 
-const MADRID = { lat: 40.425, lng: -3.69 };
+const MADRID = { lat: 40.421, lng: -3.697 };
 const BARCELONA = { lat: 41.392, lng: 2.165 };
 
 function convertLandmark({ kind, name, coordinates }: Landmark): Feature {

@@ -61,13 +61,15 @@ function generateBorders(site: Vector, neighbours: Vector[]): Vector[][] {
 }
 
 function generateGrid(random: Random, site: Vector, neighbours: Vector[]): Vector[][] {
+  // Blocks are smallest in the old centre.
+  const blockSize = Math.min(130, 45 + Math.hypot(...site) / 70);
   const gridAngle = random.getNumber(-0.6, 0.6);
   return [gridAngle, gridAngle + Math.PI / 2].flatMap((angle) => {
     const crossAxis = { origin: site, direction: getDirection(angle + Math.PI / 2) };
-    return range(-CELL_SIZE, CELL_SIZE, random.getNumber(70, 125)).map((offset) => {
-      const origin = getPointOnLine(crossAxis, offset + random.getNumber(-14, 14));
+    return range(-CELL_SIZE, CELL_SIZE, blockSize * random.getNumber(0.75, 1.3)).map((offset) => {
+      const origin = getPointOnLine(crossAxis, offset + random.getNumber(-0.18, 0.18) * blockSize);
       return clipLineToCell(
-        { origin, direction: getDirection(angle + random.getNumber(-0.06, 0.06)) },
+        { origin, direction: getDirection(angle + random.getNumber(-0.04, 0.04)) },
         site,
         neighbours,
       );

@@ -1,4 +1,5 @@
 import { VERDICTS, type LocalizedText, type Verdict } from '@platazo/contract';
+import partition from 'lodash/partition.js';
 import {
   DISHES,
   MEMBERS,
@@ -8,7 +9,7 @@ import {
   type SampleDish,
   type SampleMember,
 } from './content';
-import { createRandom, getCyclicItem, type Random } from './random';
+import { createRandom, type Random } from './random';
 
 export interface SampleReview {
   key: string;
@@ -59,18 +60,20 @@ function choosePrice(random: Random, { price }: SampleDish): number {
   return Math.round(price * random.getNumber(0.9, 1.1) * stepsPerEuro) / stepsPerEuro;
 }
 
-/** `reviewIndex` steps through the topic's sentences, so that the reviews of one dish differ. */
-function composeNote(random: Random, dish: SampleDish, verdict: Verdict, reviewIndex: number) {
-  const tone = verdict === 'good' ? 'mixed' : 'positive';
-  const sentences = createRandom(dish.key).shuffleItems(
-    NOTES.filter((note) => note.topic === dish.recipe.noteTopic && note.tone === tone),
-  );
-  const ending = random.pickItem(NOTE_ENDINGS.filter((candidate) => candidate.verdict === verdict));
-  const hasRunOutOfSentences = tone === 'positive' && reviewIndex >= sentences.length;
-  if (hasRunOutOfSentences) return random.getBoolean(0.6) ? ending : null;
+/** The sentences that no review of `dish` has used yet, by tone. */
+function createSentencePool(random: Random, dish: SampleDish) {
+  const sentences = random.shuffleItems(NOTES.filter((note) => note.topic === dish.recipe.noteTopic));
+  const [positive, mixed] = partition(sentences, (sentence) => sentence.tone === 'positive');
+  return { positive, mixed };
+}
 
-  const sentence = getCyclicItem(sentences, reviewIndex);
+type SentencePool = ReturnType<typeof createSentencePool>;
+
+function composeNote(random: Random, verdict: Verdict, sentencePool: SentencePool): LocalizedText | null {
+  const sentence = sentencePool[verdict === 'good' ? 'mixed' : 'positive'].pop();
+  if (!sentence) return null;
   if (random.getBoolean(0.35)) return sentence;
+  const ending = random.pickItem(NOTE_ENDINGS.filter((candidate) => candidate.verdict === verdict));
   return { es: `${sentence.es} ${ending.es}`, en: `${sentence.en} ${ending.en}` };
 }
 
@@ -79,7 +82,7 @@ function chooseLikers(random: Random, author: SampleMember, probability: number)
   return ACTIVE_MEMBERS.filter((member) => member !== author && random.getBoolean(probability));
 }
 
-function generateReview(dish: SampleDish, author: SampleMember, reviewIndex: number): SampleReview {
+function generateReview(dish: SampleDish, author: SampleMember, sentencePool: SentencePool): SampleReview {
   const key = `${dish.key}/${author.key}`;
   const random = createRandom(key);
   const scriptedReview = findScriptedReview(dish, author);
@@ -90,19 +93,21 @@ function generateReview(dish: SampleDish, author: SampleMember, reviewIndex: num
   }
 
   const verdict = chooseVerdict(random, dish, author);
-  const maxAgeDays = random.pickItem([2, 7, 30, 90, 180, 180, 180]);
+  const maxAgeDays = random.pickItem([2, 7, 7, 30, 30, 90, 90, 180, 180, 180, 180, 180]);
   return {
     key,
     dish,
     author,
     verdict,
     price: choosePrice(random, dish),
-    note: composeNote(random, dish, verdict, reviewIndex),
+    note: composeNote(random, verdict, sentencePool),
     ageMinutes: Math.round(random.getNumber(MIN_AGE_MINUTES, maxAgeDays * MINUTES_PER_DAY)),
     likedBy: chooseLikers(random, author, maxAgeDays <= 7 ? 0.25 : 0.07),
   };
 }
 
-export const REVIEWS = DISHES.flatMap((dish) =>
-  chooseAuthors(createRandom(dish.key), dish).map((author, index) => generateReview(dish, author, index)),
-);
+export const REVIEWS = DISHES.flatMap((dish) => {
+  const random = createRandom(dish.key);
+  const sentencePool = createSentencePool(random, dish);
+  return chooseAuthors(random, dish).map((author) => generateReview(dish, author, sentencePool));
+});

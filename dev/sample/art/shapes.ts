@@ -12,7 +12,7 @@ import {
   type Point,
 } from './geometry';
 
-// Light comes from the top left. Shading uses gradients only, because SVG filters would triple the seeding time.
+// Light comes from the top left. Shading uses gradients only, because SVG filters are slow to render.
 
 /** SVG markup. Later items are painted over earlier ones. */
 export type Drawing = string | Drawing[];

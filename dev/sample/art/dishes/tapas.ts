@@ -50,7 +50,7 @@ function drawTortillaPiece(random: Random, outline: string): Drawing {
     ),
     drawSolid(outline, '#f6c445', [
       drawPatches(random, '#ffeb9ccc', { count: 30, radius: 240, size: 44 }),
-      drawPatches(random, '#cf7412b0', { count: 34, radius: 225, size: 52 }),
+      drawPatches(random, '#c4650ccc', { count: 30, radius: 215, size: 64 }),
       drawPatches(random, '#8f3f08a0', { count: 46, radius: 215, size: 19 }),
       drawSpecks(random, ['#a8520c55', '#fff3c066'], { count: 260, radius: 245, width: 3, length: 5 }),
     ]),
@@ -109,9 +109,14 @@ export function drawBravas(random: Random): Drawing {
       drawPatches(random, '#b85e0ecc', { count: 4, radius: 62, center, size: 32 }),
     ),
   );
-  const sauce = scatterPoints(random, 9, 150).map((center) => [
-    drawSolid(createBlob(random, center, 50, { roughness: 0.28, aspect: 0.8 }), '#dc3c10'),
-    drawStroke(createArc(center, 24, 200, 60), '#ffffff66', 4),
+  const saucePoints = scatterPoints(random, 22, 150);
+  const sauceOutline = saucePoints.map((point) =>
+    createBlob(random, point, 58, { roughness: 0.2, aspect: 0.5 }),
+  );
+  const sauce = drawSolid(sauceOutline.join(''), '#de400f', [
+    drawPatches(random, '#f78a2e99', { count: 12, radius: 160, size: 34 }),
+    drawSpecks(random, ['#9c1e0899'], { count: 200, radius: 190, width: 2.6, length: 1 }),
+    saucePoints.map((point) => drawStroke(createArc(point, 20, 205, 45), '#ffffff55', 3)),
   ]);
   const aioli = drawTube(
     'M-165 0q22-130 50 0q28 250 58 0q28-290 58 0q28 290 58 0q28-250 58 0q22 130 48 0',
