@@ -1,8 +1,8 @@
-import closeWithGrace from 'close-with-grace';
 import { startDevApi } from './server/dev-api';
 import { assertPortAvailable } from './server/ports';
 import { startPreview } from './server/preview';
 import { readDevSettings } from './server/settings';
+import { closeOnSignal } from './server/shutdown';
 import { exitWithError, StartupError } from './server/startup-error';
 import { printRow } from './server/terminal';
 
@@ -11,10 +11,7 @@ try {
   await assertPortAvailable('localhost', settings.PREVIEW_PORT, 'PREVIEW_PORT');
   const api = await startDevApi(settings);
   const preview = startPreview(settings.PREVIEW_PORT, api.url);
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
-    await Promise.all([preview.close(), api.close()]);
-  });
+  closeOnSignal(() => Promise.all([preview.close(), api.close()]));
   printRow('App preview', `${preview.url}\n`);
 
   const exitCode = await preview.exitCode;

@@ -1,14 +1,11 @@
-import closeWithGrace from 'close-with-grace';
 import { startDevApi } from './server/dev-api';
 import { readDevSettings } from './server/settings';
+import { closeOnSignal } from './server/shutdown';
 import { exitWithError } from './server/startup-error';
 
 try {
   const api = await startDevApi(readDevSettings());
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
-    await api.close();
-  });
+  closeOnSignal(api.close);
 } catch (error) {
   exitWithError(error);
 }

@@ -20,6 +20,8 @@ export function startPreview(port: number, apiUrl: string) {
       EXPO_PUBLIC_API_URL: apiUrl,
     },
   });
+  // Covers a crash of this process, which would otherwise leave Expo holding the port.
+  process.on('exit', () => expo.kill());
   const exitCode = once(expo, 'exit').then(() => expo.exitCode);
 
   async function close(): Promise<void> {
