@@ -5,6 +5,7 @@ import { MADRID, moveNorth } from '../support/client';
 import { recountDish } from '../support/dish-model';
 import { createPhoto } from '../support/photos';
 import { useTestServer, type TestMember } from '../support/server';
+import { getIds, readPages } from '../support/social';
 import { findOrphanedPhotoFiles, findTablesContaining } from '../support/stored-data';
 
 const SEED = 7;
@@ -158,9 +159,7 @@ function listVisibleReviews() {
 }
 
 async function listAllIds(path: string, query: object): Promise<Set<string>> {
-  const { items, nextCursor } = await server.guest.get(path, query);
-  const laterIds = nextCursor ? await listAllIds(path, { ...query, cursor: nextCursor }) : [];
-  return new Set([...items.map((item: any) => item.id), ...laterIds]);
+  return new Set(getIds((await readPages(server.guest, path, query)).flat()));
 }
 
 test('the totals of every dish equal a recount', async () => {

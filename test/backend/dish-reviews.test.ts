@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer, type TestMember } from '../support/server';
+import { readPages } from '../support/social';
 
 const server = useTestServer();
 let follower: TestMember;
@@ -17,9 +18,8 @@ beforeAll(async () => {
 });
 
 async function listPricesByPage(client: typeof server.guest, query: object): Promise<number[][]> {
-  const { items, nextCursor } = await client.get(`/dishes/${dishId}/reviews`, query);
-  const laterPages = nextCursor ? await listPricesByPage(client, { ...query, cursor: nextCursor }) : [];
-  return [items.map((review: any) => review.price), ...laterPages];
+  const pages = await readPages(client, `/dishes/${dishId}/reviews`, query);
+  return pages.map((reviews) => reviews.map((review) => review.price));
 }
 
 test('a guest pages the reviews of a dish newest first', async () => {

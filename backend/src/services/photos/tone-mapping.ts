@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { PhotoInput } from './validation';
 
 // sharp passes the samples of an HDR AVIF file through unchanged, which looks grey and flat as sRGB.
@@ -11,6 +12,7 @@ const BT2020_PRIMARIES = 9;
 
 const PQ_PEAK_NITS = 10_000;
 const REFERENCE_WHITE_NITS = 203;
+const CHUNK_BYTES = 20_000 * 3;
 
 const IDENTITY_MATRIX: Vector[] = [
   [1, 0, 0],
@@ -56,5 +58,13 @@ export async function toneMapAvif(input: PhotoInput, pixels: Buffer): Promise<Bu
   // Two big-endian 16-bit code points follow the 8-byte tag. All defined values fit the low byte.
   const [primaries, transfer] = [content[boxOffset + 9], content[boxOffset + 11]];
   if (boxOffset === -1 || transfer !== PQ_TRANSFER) return pixels;
-  return convertPqToSrgb(pixels, primaries === BT2020_PRIMARIES ? BT2020_TO_SRGB_MATRIX : IDENTITY_MATRIX);
+
+  const gamutMatrix = primaries === BT2020_PRIMARIES ? BT2020_TO_SRGB_MATRIX : IDENTITY_MATRIX;
+  const chunks = [];
+  for (let offset = 0; offset < pixels.length; offset += CHUNK_BYTES) {
+    chunks.push(convertPqToSrgb(pixels.subarray(offset, offset + CHUNK_BYTES), gamutMatrix));
+    // Converting a whole photo at once would block the event loop for hundreds of milliseconds.
+    await setImmediate();
+  }
+  return Buffer.concat(chunks);
 }
