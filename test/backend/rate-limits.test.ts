@@ -97,15 +97,19 @@ describe('at the default limits', () => {
   const server = useTestServer({ rateLimits: DEFAULT_RATE_LIMITS });
 
   test('a table of twenty on one address signs up and posts a ten-dish meal each', async () => {
-    async function postMeal(handle: string): Promise<void> {
-      const diner = await server.signIn(`${handle}@example.test`);
-      await diner.patch('/me', { handle, acceptTerms: true });
+    const diners = [];
+    for (let seat = 1; seat <= 20; seat += 1) {
+      const diner = await server.signIn(`diner_${seat}@example.test`);
+      await diner.patch('/me', { handle: `diner_${seat}`, acceptTerms: true });
+      diners.push(diner);
+    }
+    async function postMeal(diner: TestClient): Promise<void> {
       const place = await diner.createPlace();
       for (let course = 1; course <= 10; course += 1) {
         await diner.publishReview({ placeId: place.id, dishName: `Course ${course}` });
       }
     }
-    for (let seat = 1; seat <= 20; seat += 1) await postMeal(`diner_${seat}`);
+    await Promise.all(diners.map(postMeal));
     expect(await server.query('select from reviews')).toHaveLength(200);
   });
 });

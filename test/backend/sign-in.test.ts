@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteExpiredRows } from '@platazo/backend/jobs';
 import { SIGN_IN_CODE } from '@platazo/contract';
 import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../support/server';
@@ -53,6 +54,19 @@ describe('requesting a code', () => {
     const [row] = await server.query('select * from sign_in_codes where recipient = $1', [email]);
     expect(row.code_hash).toHaveLength(64);
     expect(Object.values(row)).not.toContain(code);
+  });
+
+  test.each([
+    ['23 hours', 1],
+    ['25 hours', 0],
+  ])('after %s the sweep leaves %i rows for the address', async (age, expectedCount) => {
+    const email = createEmail();
+    await requestCode(email);
+    await backdateCode(email, age);
+    await deleteExpiredRows(server.context);
+    expect(await server.query('select from sign_in_codes where recipient = $1', [email])).toHaveLength(
+      expectedCount,
+    );
   });
 
   test('refuses a resend within 30 seconds and says when to retry', async () => {
