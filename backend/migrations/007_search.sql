@@ -15,11 +15,14 @@ create table search_term_variants (
 );
 create index on search_term_variants (term_id);
 
--- One row per dish and term, plus one with term_id 0. Every row repeats what filters and sorts read.
+-- One row per dish and term. Every row repeats what filters and sorts read.
 create table search_postings (
   dish_id uuid not null references dishes on delete cascade,
+  -- Every dish also has the terms 0, -1 and -2, which are not in search_terms.
   term_id integer not null,
   cell integer not null,
+  -- The score, except for term -1 (the negated price) and term -2 (the review count).
+  priority float8 not null,
   score float8 not null,
   lat float8 not null,
   lng float8 not null,
@@ -34,10 +37,10 @@ create table search_postings (
   autovacuum_vacuum_scale_factor = 0.01,
   autovacuum_vacuum_insert_scale_factor = 0.01
 );
--- The columns after score are keys, not payload, so that the btree rejects rows without returning them.
+-- The columns after priority are keys, not payload, so that the btree rejects rows without returning them.
 create index search_postings_by_term
-  on search_postings (term_id, cell, score, review_count, price_cents, lat, lng, verdict_points)
-  include (dish_id, place_id, terms);
+  on search_postings (term_id, cell, priority, review_count, price_cents, lat, lng, verdict_points)
+  include (score, dish_id, place_id, terms);
 create index search_postings_by_dish on search_postings (dish_id);
 create index search_postings_by_place on search_postings (place_id, score desc, dish_id) where term_id = 0;
 create index search_postings_by_version on search_postings (analyzer_version) where term_id = 0;

@@ -36,19 +36,25 @@ test('the cells of a circle include the cell of any point in it, with a lower bo
 });
 
 test('exactly one range of a circle has any point in it, with a lower bound of its distance', () => {
-  const property = fc.property(
-    buildPointInCircleArbitrary(1, 25, 100, 2000),
-    ({ center, radiusKm, point }) => {
-      const cellId = BASE_GRID.getCellId(point);
+  const property = fc.property(buildPointInCircleArbitrary(1, 25, 100), ({ center, radiusKm, point }) => {
+    const cellId = BASE_GRID.getCellId(point);
 
-      const ranges = BASE_GRID.listCellRanges(computeCircleBounds(center, radiusKm)).filter(
-        ({ firstId, lastId }) => firstId <= cellId && cellId <= lastId,
-      );
+    const ranges = BASE_GRID.listCellRanges(computeCircleBounds(center, radiusKm), 4).filter(
+      ({ firstId, lastId }) => firstId <= cellId && cellId <= lastId,
+    );
 
-      expect(ranges).toHaveLength(1);
-      expect(computeMinDistanceKm(center, ranges[0])).toBeLessThanOrEqual(computeDistanceKm(center, point));
-    },
-  );
+    expect(ranges).toHaveLength(1);
+    expect(computeMinDistanceKm(center, ranges[0])).toBeLessThanOrEqual(computeDistanceKm(center, point));
+  });
+  fc.assert(property, RUN_OPTIONS);
+});
+
+test('the band of a circle has any point in it', () => {
+  const property = fc.property(buildPointInCircleArbitrary(1, 25, 2000), ({ center, radiusKm, point }) => {
+    const { firstId, lastId } = BASE_GRID.getCellBand(computeCircleBounds(center, radiusKm));
+
+    expect(BASE_GRID.getCellId(point)).toSatisfy((cellId: number) => firstId <= cellId && cellId <= lastId);
+  });
   fc.assert(property, RUN_OPTIONS);
 });
 

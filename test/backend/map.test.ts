@@ -129,6 +129,15 @@ describe('text and filters', () => {
     expect((await getMarkers(town.center, 12, filters, viewer)).pins).toMatchObject([{ photoUrl: null }]);
   });
 
+  test('followedOnly keeps the places of followees', async () => {
+    const viewer = await server.createMember();
+    await viewer.put(`/users/${bestMatch.author.id}/follow`);
+
+    const { pins } = await getMarkers(town.center, 12, { followedOnly: true }, viewer);
+
+    expect(pins).toMatchObject([{ photoUrl: bestMatch.dish.photoUrl }]);
+  });
+
   test('the sheet of a pin has the matching dishes by score', async () => {
     const { items } = await server.guest.get(`/map/places/${bestMatch.dish.placeId}/dishes`, filters);
 

@@ -40,21 +40,24 @@ describe('filters', () => {
     expect(await town.searchNames({ maxPrice: 4.35 })).toEqual(['At the limit']);
   });
 
-  test.each([0, 150])('followedOnly keeps the dishes of followees, with %i more followees', async (count) => {
-    const town = createTown(server);
-    const { author } = await town.addDish('Followed');
-    await town.addDish('Not followed');
-    const viewer = await server.createMember();
-    await viewer.put(`/users/${author.id}/follow`);
-    await server.query(
-      `with followees as (
+  test.each([0, 150, 1100])(
+    'followedOnly keeps the dishes of followees, with %i more followees',
+    async (count) => {
+      const town = createTown(server);
+      const { author } = await town.addDish('Followed');
+      await town.addDish('Not followed');
+      const viewer = await server.createMember();
+      await viewer.put(`/users/${author.id}/follow`);
+      await server.query(
+        `with followees as (
         insert into users (email, language) select gen_random_uuid() || '@example.test', 'en' from generate_series(1, $2) returning id
       ) insert into follows (follower_id, followee_id) select $1, id from followees`,
-      [viewer.id, count],
-    );
+        [viewer.id, count],
+      );
 
-    expect(await town.searchNames({ followedOnly: true }, viewer)).toEqual(['Followed']);
-  });
+      expect(await town.searchNames({ followedOnly: true }, viewer)).toEqual(['Followed']);
+    },
+  );
 
   test.each([
     'lat=91&lng=0',

@@ -59,10 +59,13 @@ describe('words', () => {
 
   test('a prefix with very many completions finds all of them', async () => {
     const town = createTown(server);
-    const listWords = (start: number) => Array.from({ length: 15 }, (_value, index) => `zq${start + index}`);
-    await town.addDishes('Gazpacho', ...[10, 25, 40, 55].map((start) => listWords(start).join(' ')));
+    const letters = [...'abcdefghijklmno'];
+    await town.addDishes(
+      'Gazpacho',
+      ...letters.map((first) => letters.map((second) => `zq${first}${second}`).join(' ')),
+    );
 
-    expect(await town.searchNames({ q: 'zq' })).toHaveLength(4);
+    expect(await town.searchNames({ q: 'zq' })).toHaveLength(letters.length);
   });
 });
 

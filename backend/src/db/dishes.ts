@@ -2,6 +2,7 @@ import { convertFromCents, type Dish, type Place, type Verdict } from '@platazo/
 import { sql } from 'kysely';
 import type { AppContext } from '../context';
 import { queryPrepared } from './connection';
+import { hideParameter } from './parameters';
 import { PLACE_JSON } from './places';
 import type { Row } from './tables';
 import {
@@ -95,7 +96,7 @@ export async function loadDishes(
       very_good_count, perfect_count, score, currency, portion, median_price_cents, min_price_cents,
       max_price_cents, latest_price_at, ${PLACE_JSON} as place, cover.media_id as cover_media_id,
       cover.thumbhash as cover_thumbhash, ${selectFollowedVerdicts(viewerId)} as followed_verdicts
-    from unnest(${dishIds}::uuid[]) with ordinality as requested (id, position)
+    from unnest(${hideParameter(dishIds, 'uuid[]')}) with ordinality as requested (id, position)
     join dishes on dishes.id = requested.id
     join places on places.id = dishes.place_id
     left join ${selectDishCover(viewerId, 'dishes.id')} as cover on true

@@ -30,13 +30,11 @@ export function existsPerRow(subquery: RawBuilder<unknown>) {
   return sql<boolean>`exists(${subquery} offset 0)`;
 }
 
-function selectFollow(viewerId: string, userIdColumn: string) {
-  return sql`select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)}`;
-}
-
 export function isFollowedBy(viewerId: string | null, userIdColumn: string) {
   if (viewerId === null) return sql<boolean>`false`;
-  return sql<boolean>`exists(${selectFollow(viewerId, userIdColumn)})`;
+  return existsPerRow(
+    sql`select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)}`,
+  );
 }
 
 export interface UserSummaryRow {
@@ -48,9 +46,8 @@ export interface UserSummaryRow {
 }
 
 export function selectUserSummary(viewerId: string | null) {
-  const isFollowed = viewerId === null ? sql`false` : existsPerRow(selectFollow(viewerId, 'users.id'));
   return sql`users.id as user_id, users.handle, users.display_name, users.avatar_media_id,
-    ${isFollowed} as is_followed`;
+    ${isFollowedBy(viewerId, 'users.id')} as is_followed`;
 }
 
 export function buildUserSummary(context: AppContext, row: UserSummaryRow): UserSummary {

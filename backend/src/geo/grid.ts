@@ -1,7 +1,7 @@
 import { computeDistanceKm, convertToRadians, EARTH_RADIUS_KM, type Position } from '@platazo/contract';
 
 /** `west` must not exceed `east`; either may lie beyond ±180 to cross the antimeridian. */
-interface Bounds {
+export interface Bounds {
   south: number;
   north: number;
   west: number;
@@ -22,8 +22,6 @@ export interface NearbyCell {
 
 // Keeps minDistanceKm a lower bound despite floating-point rounding.
 const DISTANCE_TOLERANCE_KM = 1e-6;
-
-const MAX_RANGE_COUNT = 150;
 
 export const convertToDegrees = (radians: number) => (radians * 180) / Math.PI;
 export const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
@@ -93,7 +91,7 @@ export function createGrid(cellSizeDegrees: number) {
   }
 
   /** Covers `bounds` with ranges of at most `maxLength` cells, each within one row. */
-  function listRowRanges({ south, north, west, east }: Bounds, maxLength: number): CellRange[] {
+  function listCellRanges({ south, north, west, east }: Bounds, maxLength: number): CellRange[] {
     const ranges: CellRange[] = [];
     for (let row = getRow(south); row <= getRow(north); row += 1) {
       const columnCount = countColumns(row);
@@ -109,30 +107,22 @@ export function createGrid(cellSizeDegrees: number) {
     return ranges;
   }
 
-  /**
-   * Covers `bounds` with a bounded number of disjoint ranges: one per cell for small bounds, one per row
-   * for larger ones, and one band around the globe for the largest.
-   */
-  function listCellRanges(bounds: Bounds): CellRange[] {
-    const [southRow, northRow] = [getRow(bounds.south), getRow(bounds.north)];
-    if (northRow - southRow >= MAX_RANGE_COUNT) {
-      const { lastId, north, east } = buildRange(northRow, 0, countColumns(northRow) - 1);
-      return [{ ...buildRange(southRow, 0, 0), lastId, north, east }];
-    }
-    const rowRanges = listRowRanges(bounds, Infinity);
-    const cellCount = rowRanges.reduce((sum, range) => sum + range.lastId - range.firstId + 1, 0);
-    return cellCount > MAX_RANGE_COUNT ? rowRanges : listRowRanges(bounds, 1);
+  /** Returns one range with every cell in the rows of `bounds`, all around the globe. */
+  function getCellBand(bounds: Bounds): CellRange {
+    const northRow = getRow(bounds.north);
+    const { lastId, north, east } = buildRange(northRow, 0, countColumns(northRow) - 1);
+    return { ...buildRange(getRow(bounds.south), 0, 0), lastId, north, east };
   }
 
   /** Returns the cells that intersect the circle, nearest first. */
   function listCellsInCircle(center: Position, radiusKm: number): NearbyCell[] {
-    return listRowRanges(computeCircleBounds(center, radiusKm), 1)
+    return listCellRanges(computeCircleBounds(center, radiusKm), 1)
       .map((cell) => ({ id: cell.firstId, minDistanceKm: computeMinDistanceKm(center, cell) }))
       .filter((cell) => cell.minDistanceKm <= radiusKm)
       .sort((a, b) => a.minDistanceKm - b.minDistanceKm);
   }
 
-  return { getCellId, listCellRanges, listCellsInCircle };
+  return { getCellId, getCellBand, listCellRanges, listCellsInCircle };
 }
 
 /** Cells of about 5.6 km. Their ids are stored in the database, so changing the size needs a migration. */

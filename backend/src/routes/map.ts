@@ -14,6 +14,7 @@ import { buildViewportRegion } from '../services/search/regions';
 import { SCORE_ORDER } from '../services/search/sort-orders';
 
 const PIN_DISH_COUNT = 10;
+const MAX_RANKED_CELL_COUNT = 700;
 
 export function registerMapRoutes(app: FastifyInstance, context: AppContext): void {
   registerEndpoint(app, endpoints.getMapMarkers, ({ viewerId, query }) =>
@@ -23,7 +24,7 @@ export function registerMapRoutes(app: FastifyInstance, context: AppContext): vo
   registerEndpoint(app, endpoints.listMapDishes, async ({ viewerId, query }) => {
     const rankedDishes = await selectTopDishes(context, {
       matcher: await buildDishMatcher(context, viewerId, query),
-      region: buildViewportRegion(query),
+      region: buildViewportRegion(query, MAX_RANKED_CELL_COUNT),
       order: SCORE_ORDER,
       limit: query.limit + 1,
       after: decodeSortKey(query.cursor),

@@ -122,7 +122,7 @@ export const searchEndpoints = {
     access: 'public',
     query: z.object({ ...dishFilterQuery.shape, ...circleQuery.shape }),
     response: z.object({
-      /** The nearest match outside the radius and within 100 km, with every filter kept. */
+      /** The nearest match within 100 km, with every filter kept. Null when it is inside the radius. */
       nearestMatch: dishMatchSchema.nullable(),
       /** Filters whose removal alone gives results. */
       blockingFilters: z.array(z.enum(FILTER_NAMES)),

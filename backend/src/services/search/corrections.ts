@@ -1,6 +1,6 @@
 import { splitWords } from '@platazo/contract';
 import { sql } from 'kysely';
-import { selectArray } from '../../db/arrays';
+import { hideParameter } from '../../db/parameters';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { countEdits, getMaxEditCount } from '../language/spelling';
 import { stemWord } from '../language/tokens';
@@ -56,7 +56,7 @@ async function loadSimilarDishWords(connection: Connection, suspects: SuspectWor
     connection,
     sql<KnownWord>`
     select term, spelling, dish_count from search_terms where id = any(array(
-      select term_id from search_term_variants where variant = any(${selectArray(variants, 'text')})
+      select term_id from search_term_variants where variant = any(${hideParameter(variants, 'text[]')})
     ))`,
   );
 }

@@ -1,5 +1,6 @@
 import {
   computeDistanceKm,
+  MAX_RADIUS_KM,
   type Circle,
   type Dish,
   type DishFilters,
@@ -25,10 +26,10 @@ import { decodeSortKey, selectTopDishes, type RankedDish } from './ranking';
 import { buildCircleRegion } from './regions';
 import { buildSortOrder, SCORE_ORDER } from './sort-orders';
 
-const NEAREST_MATCH_RADIUS_KM = 100;
+/** The smaller circle is tried first, because it is scanned cell by cell. */
+const NEAREST_MATCH_RADII_KM = [MAX_RADIUS_KM, 100];
 const SIMILAR_DISH_RADIUS_KM = 10;
 const SIMILAR_DISH_COUNT = 10;
-const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 type InterpretedMatch = DishMatch & { interpretation: Interpretation | undefined };
 
@@ -91,22 +92,21 @@ export async function searchDishes(context: AppContext, viewerId: string | null,
   return buildSearchPage(context, viewerId, query, matcher, rankedDishes);
 }
 
+/** Returns the nearest match, or null when there is none or it lies inside the radius. */
 export async function findNearestMatchOutside(
   context: AppContext,
   viewerId: string | null,
   query: DishFilters & Circle,
 ): Promise<DishMatch | null> {
   const matcher = await buildDishMatcher(context, viewerId, query);
-  const region = buildCircleRegion(query, NEAREST_MATCH_RADIUS_KM);
-  const rankedDishes = await selectTopDishes(context, {
-    matcher,
-    region,
-    order: buildSortOrder('nearest', region),
-    limit: 1,
-    after: { sort_value: query.radius, id: MAX_UUID },
-  });
-  const [match] = await loadMatches(context, viewerId, query, matcher, rankedDishes);
-  return match ?? null;
+  for (const radiusKm of NEAREST_MATCH_RADII_KM) {
+    const region = buildCircleRegion(query, radiusKm);
+    const order = buildSortOrder('nearest', region);
+    const rankedDishes = await selectTopDishes(context, { matcher, region, order, limit: 1 });
+    const [match] = await loadMatches(context, viewerId, query, matcher, rankedDishes);
+    if (match) return match.distanceKm > query.radius ? match : null;
+  }
+  return null;
 }
 
 /** Returns the filters whose removal alone gives the search a result. */

@@ -4,10 +4,12 @@ import type { Database } from '../../db/connection';
 import { listDeletionVariants } from './corrections';
 import { collectSpellings } from './lexicon-lookup';
 import { ANALYZER_VERSION, ANY_DISH_TERM, buildDishTerms } from './terms';
-import { ANY_DISH_TERM_ID } from './vocabulary';
+import { ANY_DISH_TERM_ID, BY_PRICE_TERM_ID, BY_REVIEW_COUNT_TERM_ID } from './vocabulary';
 
 /** Two edits are allowed from eight typed letters, whose stem has at least this many. */
 const MIN_TWO_EDIT_STEM_LENGTH = 6;
+
+const SHARED_TERM_IDS = [ANY_DISH_TERM_ID, BY_PRICE_TERM_ID, BY_REVIEW_COUNT_TERM_ID];
 
 interface SearchDocument {
   id: string;
@@ -86,15 +88,22 @@ async function updateVocabulary(
 
 async function insertPostings(db: Database, documents: SearchDocument[]): Promise<void> {
   await sql`
-    insert into search_postings (dish_id, term_id, cell, score, lat, lng, place_id, review_count, price_cents,
-      verdict_points, analyzer_version, terms)
-    select dishes.id,
-      unnest(${ANY_DISH_TERM_ID}::integer || array(select id from search_terms where term = any(documents.terms))),
-      cell, score, lat, lng, place_id, review_count, median_price_cents, verdict_points, ${ANALYZER_VERSION},
+    insert into search_postings (dish_id, term_id, cell, priority, score, lat, lng, place_id, review_count,
+      price_cents, verdict_points, analyzer_version, terms)
+    select dishes.id, term_id, cell,
+      case term_id
+        when ${BY_PRICE_TERM_ID} then -median_price_cents
+        when ${BY_REVIEW_COUNT_TERM_ID} then review_count
+        else score
+      end,
+      score, lat, lng, place_id, review_count, median_price_cents, verdict_points, ${ANALYZER_VERSION},
       array_to_tsvector(documents.terms)
     from json_to_recordset(${JSON.stringify(documents)}) as documents (id uuid, verdict_points integer, terms text[])
     join dishes on dishes.id = documents.id
-    join places on places.id = dishes.place_id`.execute(db);
+    join places on places.id = dishes.place_id
+    cross join unnest(
+      ${SHARED_TERM_IDS}::integer[] || array(select id from search_terms where term = any(documents.terms))
+    ) as term_id`.execute(db);
 }
 
 /** Replaces the postings of `dishIds` with those of their current rows. The caller holds the locks of their places. */

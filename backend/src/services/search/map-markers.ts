@@ -1,7 +1,7 @@
 import type { DishFilters, MapCluster, MapPin, Viewport } from '@platazo/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../../context';
-import { selectArray } from '../../db/arrays';
+import { hideParameter } from '../../db/parameters';
 import { queryPrepared } from '../../db/connection';
 import { selectDishCover } from '../../db/dishes';
 import { buildPhotoUrl } from '../../db/users';
@@ -15,6 +15,7 @@ import {
 } from './marker-layout';
 import { buildDishMatcher, listActiveFilters, type DishMatcher } from './matcher';
 import { buildViewportRegion } from './regions';
+import { selectScans } from './scans';
 import { ANY_DISH_TERM_ID } from './vocabulary';
 
 /** More than fit on a screen. */
@@ -35,16 +36,15 @@ export function selectPlaceMatches(matcher: DishMatcher, placeId: unknown, limit
 
 function selectMatchingPlaces(matcher: DishMatcher, viewport: Viewport) {
   const region = buildViewportRegion(viewport);
-  return sql`
-    select place_id, min(lat) as lat, min(lng) as lng
-    from ${region.ranges}, unnest(${selectArray([...matcher.maxBoostByTermId.keys()], 'integer')}) as scan_term_id,
-      lateral (
-        select place_id, lat, lng from search_postings
-        where term_id = scan_term_id and cell between first_cell and last_cell
-          and ${matcher.condition} and ${region.condition}
-        offset 0
-      ) as matches
-    group by place_id`;
+  const selectPostings = (scanCondition: RawBuilder<unknown>) => sql`lateral (
+    select place_id, lat, lng from search_postings
+    where ${scanCondition} and ${matcher.condition} and ${region.condition} offset 0
+  ) as postings`;
+  const postings = matcher.buildLookup
+    ? selectPostings(matcher.buildLookup(region))
+    : sql`(${selectScans(matcher, region)}) as scans,
+      ${selectPostings(sql`term_id = scans.term_id and cell between first_cell and last_cell`)}`;
+  return sql`select distinct place_id, lat, lng from ${postings}`;
 }
 
 /** Groups the rows `(place_id, lat, lng)` of `places` by tile. */
@@ -71,7 +71,7 @@ async function loadTileGroups(context: AppContext, viewport: Viewport, zoom: num
     select concat_ws('/', zoom, x, y) as id, place_count as "placeCount", lat_sum::float8 / place_count as lat,
       lng_sum::float8 / place_count as lng, place_id_xor
     from map_tiles
-    where zoom = (select ${zoom}::integer) and x = any(${selectArray(columns, 'integer')})
+    where zoom = (select ${zoom}::integer) and x = any(${hideParameter(columns, 'integer[]')})
       and y between ${getTileIndex(northWest.y)} and ${getTileIndex(southEast.y)} and place_count > 0`,
   );
   return tiles.map(({ place_id_xor, ...tile }) => ({
@@ -86,6 +86,7 @@ async function loadPins(
   matcher: DishMatcher,
   placeIds: string[],
 ): Promise<MapPin[]> {
+  if (placeIds.length === 0) return [];
   const rows = await queryPrepared(
     context,
     sql<Omit<MapPin, 'photoUrl'> & { media_id: string | null }>`
@@ -94,7 +95,7 @@ async function loadPins(
     from places
     cross join lateral (${selectPlaceMatches(matcher, sql`places.id`, 1)}) as best
     left join ${selectDishCover(viewerId, 'best.dish_id')} as cover on true
-    where places.id = any(${selectArray(placeIds, 'uuid')})
+    where places.id = any(${hideParameter(placeIds, 'uuid[]')})
     order by places.id`,
   );
   return rows.map(({ media_id, ...pin }) => ({
@@ -123,7 +124,7 @@ export async function getMapMarkers(
   viewerId: string | null,
   query: DishFilters & Viewport,
 ): Promise<MapMarkers> {
-  const matcher = await buildDishMatcher(context, viewerId, query);
+  const matcher = await buildDishMatcher(context, viewerId, query, { readsAllMatches: true });
   const { spacing, tileZoom } = computeMarkerScale(query);
 
   if (tileZoom > MAX_TILE_ZOOM) {

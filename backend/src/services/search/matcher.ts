@@ -11,8 +11,9 @@ import {
 } from '@platazo/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Connection } from '../../db/connection';
-import { isFollowedBy } from '../../db/users';
+import { hideParameter } from '../../db/parameters';
 import { listCorrectedTexts } from './corrections';
+import { buildFollowedFilter, type FollowedFilter } from './followed-filter';
 import {
   interpretCorrection,
   listInterpretations,
@@ -31,17 +32,20 @@ const TEXT_BOOSTS: Record<MatchType, number> = {
   corrected: 0.05,
 };
 
-/** Up to this many followees, reading all their reviews once is cheaper than a lookup per dish. */
-const MAX_PRELOADED_FOLLOWEE_COUNT = 100;
+interface ScanTerm extends VocabularyEntry {
+  /** The largest boost of the dishes that the scan of this term must find. */
+  maxBoost: number;
+}
 
 /** Text and filters compiled for `search_postings`. Search and Map both read the table through it. */
 export interface DishMatcher {
   /** Strongest first. A dish gets the first one that it satisfies. */
   interpretations: Interpretation[];
-  /** The terms to scan, each with the largest boost of the dishes that it must find. */
-  maxBoostByTermId: Map<number, number>;
+  /** Together, their postings include every matching dish. */
+  scanTerms: ScanTerm[];
   /** True for the postings of matching dishes. */
   condition: RawBuilder<boolean>;
+  buildLookup?: FollowedFilter['buildLookup'];
 }
 
 export const NO_FILTERS = dishFilterQuery.parse({});
@@ -64,31 +68,16 @@ function compileInterpretations(
   vocabulary: VocabularyEntry[],
 ): DishMatcher {
   const interpretations: Interpretation[] = [];
-  const maxBoostByTermId = new Map<number, number>();
+  const scanTermsById = new Map<number, ScanTerm>();
   for (const interpretation of candidates) {
-    const scanTerms = chooseScanTerms({ all: [...requiredTerms, interpretation.query] }, vocabulary);
-    if (scanTerms.length > 0) interpretations.push(interpretation);
-    for (const { id } of scanTerms) {
-      if (!maxBoostByTermId.has(id)) maxBoostByTermId.set(id, getTextBoost(interpretation));
+    const entries = chooseScanTerms({ all: [...requiredTerms, interpretation.query] }, vocabulary);
+    if (entries.length > 0) interpretations.push(interpretation);
+    for (const entry of entries.filter(({ id }) => !scanTermsById.has(id))) {
+      scanTermsById.set(entry.id, { ...entry, maxBoost: getTextBoost(interpretation) });
     }
   }
-  const matchQuery = formatTsQuery(buildMatchQuery(interpretations, requiredTerms));
-  return { interpretations, maxBoostByTermId, condition: sql`terms @@ ${matchQuery}::tsquery` };
-}
-
-function isReviewedByFollowee(viewerId: string | null) {
-  if (viewerId === null) return sql<boolean>`false`;
-  return sql<boolean>`case
-    when exists(select from follows where follower_id = ${viewerId} offset ${sql.lit(MAX_PRELOADED_FOLLOWEE_COUNT)})
-    then exists(
-      select from reviews
-      where reviews.dish_id = search_postings.dish_id and is_visible and ${isFollowedBy(viewerId, 'reviews.author_id')}
-      offset 0
-    )
-    else search_postings.dish_id in (
-      select reviews.dish_id from follows join reviews on reviews.author_id = followee_id
-      where follower_id = ${viewerId} and is_visible
-    ) end`;
+  const matchQuery = hideParameter(formatTsQuery(buildMatchQuery(interpretations, requiredTerms)), 'tsquery');
+  return { interpretations, scanTerms: [...scanTermsById.values()], condition: sql`terms @@ ${matchQuery}` };
 }
 
 /** Matches `interpretations` as they are, with no filter and no correction. */
@@ -104,6 +93,7 @@ export async function buildDishMatcher(
   connection: Connection,
   viewerId: string | null,
   { q, cuisine, diet, verdict = 'good', maxPrice = LIMITS.maxPrice, followedOnly }: DishFilters,
+  { readsAllMatches = false } = {},
 ): Promise<DishMatcher> {
   const requiredTerms = [
     ...new Set(diet.map(buildDietTerm)),
@@ -120,9 +110,14 @@ export async function buildDishMatcher(
   }
 
   const matcher = compileInterpretations(interpretations, requiredTerms, vocabulary);
+  const followedFilter = followedOnly
+    ? await buildFollowedFilter(connection, viewerId, readsAllMatches)
+    : null;
   return {
     ...matcher,
-    condition: sql`${matcher.condition} and verdict_points >= ${VERDICT_POINTS[verdict]}
-      and price_cents <= ${convertToCents(maxPrice)} and ${followedOnly ? isReviewedByFollowee(viewerId) : sql`true`}`,
+    buildLookup: followedFilter?.buildLookup,
+    condition: sql`${matcher.condition} and ${followedFilter?.condition ?? sql`true`}
+      and verdict_points >= ${hideParameter(VERDICT_POINTS[verdict], 'integer')}
+      and price_cents <= ${hideParameter(convertToCents(maxPrice), 'integer')}`,
   };
 }

@@ -1,7 +1,7 @@
 import { CUISINES, type Circle, type Cuisine } from '@platazo/contract';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context';
-import { selectArray } from '../../db/arrays';
+import { hideParameter } from '../../db/parameters';
 import { queryPrepared } from '../../db/connection';
 import { selectDishCover } from '../../db/dishes';
 import { buildPhotoUrl } from '../../db/users';
@@ -25,7 +25,7 @@ export async function listNearbyCuisines(context: AppContext, viewerId: string |
       ) as first_posting
     )
     select cuisine, cover.media_id, cover.thumbhash
-    from unnest(${selectArray(LISTED_CUISINES, 'text')}, ${selectArray(LISTED_CUISINES.map(buildCuisineTerm), 'text')})
+    from unnest(${hideParameter(LISTED_CUISINES, 'text[]')}, ${hideParameter(LISTED_CUISINES.map(buildCuisineTerm), 'text[]')})
         with ordinality as cuisines (cuisine, term, position),
       lateral (
         select cover.* from occupied_ranges, lateral (

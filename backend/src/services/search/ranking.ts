@@ -1,23 +1,25 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { selectArray } from '../../db/arrays';
+import { hideParameter } from '../../db/parameters';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { decodeCursor } from '../../db/paging';
 import { MAX_CORRECTION_COUNT } from './corrections';
 import { getTextBoost, type DishMatcher } from './matcher';
 import type { Region } from './regions';
+import { selectScans } from './scans';
 import type { SortOrder } from './sort-orders';
 import { formatTsQuery } from './term-query';
+import { ANY_DISH_TERM_ID } from './vocabulary';
 
 /** Larger than any sort value, and still a valid integer. */
 const MAX_SORT_VALUE = 1e9;
 const MAX_INTERPRETATION_COUNT = 5 + MAX_CORRECTION_COUNT;
 
-/** The size of the sample in pages. Postings come by score, so an order without `minScore` needs more of them. */
-const SAMPLE_PAGES = { byScore: { perScan: 4, total: 10 }, unordered: { perScan: 30, total: 30 } };
+/** The size of the sample in pages. Without `minPriority` the best postings do not come first, so more are needed. */
+const SAMPLE_PAGES = { ordered: { perScan: 4, total: 10 }, unordered: { perScan: 30, total: 30 } };
 
 const sortKeySchema = z.object({ sort_value: z.number(), id: z.guid() });
-export type SortKey = z.infer<typeof sortKeySchema>;
+type SortKey = z.infer<typeof sortKeySchema>;
 
 const FIRST_SORT_KEY: SortKey = { sort_value: -MAX_SORT_VALUE, id: '00000000-0000-0000-0000-000000000000' };
 
@@ -26,7 +28,7 @@ export interface RankedDish extends SortKey {
   interpretation_index: number;
 }
 
-export interface RankingRequest {
+interface RankingRequest {
   matcher: DishMatcher;
   region: Region;
   order: SortOrder;
@@ -49,7 +51,7 @@ export function selectTextMatch({ interpretations }: DishMatcher) {
     lateral (select (${interpretations.map(getTextBoost)}::float8[])[interpretation_index + 1] as boost) as text_boost`;
 }
 
-/** Selects the matching postings of one scan. `scanClauses` ends the WHERE clause and gives the direction. */
+/** Selects matches after the cursor. `scanClauses` ends the WHERE clause, and tells which postings to read. */
 function selectCandidates(
   { matcher, region, order, after = FIRST_SORT_KEY }: RankingRequest,
   scanClauses: RawBuilder<unknown>,
@@ -59,51 +61,70 @@ function selectCandidates(
     select * from (
       select (${order.sortValue})::float8 as sort_value, dish_id as id, interpretation_index
       from search_postings, ${selectTextMatch(matcher)}
-      where term_id = scans.term_id and cell <= last_cell and ${matcher.condition} and ${region.condition}
-        and ${scanClauses} offset 0
+      where ${matcher.condition} and ${region.condition} and ${scanClauses} offset 0
     ) as matches
     where (sort_value, id) > (${after.sort_value}, ${after.id})`;
 }
 
 /**
- * Returns exactly the first `limit` matches without reading them all. A scan is one term in one range of cells.
- * A sample of the nearest scans gives a threshold, its `limit`-th best sort value, which no result can exceed;
- * every scan then reads only the postings that can reach the threshold.
+ * Selects a superset of the first `limit` matches without reading them all. A sample of the first scans gives
+ * a threshold, its `limit`-th best sort value, which no result can exceed. Every scan then reads only the
+ * postings that can reach the threshold.
  */
-export function selectTopDishes(connection: Connection, request: RankingRequest): Promise<RankedDish[]> {
+function selectBestCandidates(request: RankingRequest) {
   const { matcher, region, order, limit } = request;
-  const termIds = selectArray([...matcher.maxBoostByTermId.keys()], 'integer');
-  const maxBoosts = selectArray([...matcher.maxBoostByTermId.values()], 'float8');
-  const samplePages = order.minScore ? SAMPLE_PAGES.byScore : SAMPLE_PAGES.unordered;
-  const scanLimit = sql`(select ${limit * samplePages.perScan}::integer)`;
-  const sampleScan = sql`cell >= first_cell order by cell desc, score desc`;
-  // The row comparison makes the scan start at minScore.
-  const scanStart = order.minScore
-    ? sql`(cell, score) >= (first_cell, ${order.minScore}) and score >= ${order.minScore}`
+  const samplePages = order.minPriority ? SAMPLE_PAGES.ordered : SAMPLE_PAGES.unordered;
+  const scanLimit = hideParameter(limit * samplePages.perScan, 'integer');
+  const scanEnd = sql`term_id = scans.term_id and cell <= last_cell`;
+  const sampleScan = sql`${scanEnd} and cell >= first_cell order by cell desc, priority desc`;
+  // The row comparison makes the scan start at minPriority.
+  const scanStart = order.minPriority
+    ? sql`(cell, priority) >= (first_cell, ${order.minPriority}) and priority >= ${order.minPriority}`
     : sql`cell >= first_cell`;
-  const boundedScan = sql`${scanStart} and ${order.bound ?? sql`true`}`;
+  const boundedScan = sql`${scanEnd} and ${scanStart} and ${order.bound ?? sql`true`}`;
 
-  return queryPrepared(
-    connection,
-    sql<RankedDish>`
-    with scans as (
-      select * from ${region.ranges}, unnest(${termIds}, ${maxBoosts}) as scan_terms (term_id, max_boost)
-      order by min_distance_km, max_boost desc
-    ), sample as (
+  return sql`
+    with scans as (${selectScans(matcher, region)}), sample as (
       select candidates.* from scans, lateral (${selectCandidates(request, sampleScan)} limit ${scanLimit}) as candidates
-      limit (select ${limit * samplePages.total}::integer)
+      limit ${hideParameter(limit * samplePages.total, 'integer')}
     ), thresholds as materialized (
-      select coalesce(
-        (select sort_value from sample group by sort_value, id order by sort_value offset ${limit - 1} limit 1),
-        ${sql.lit(MAX_SORT_VALUE)}
-      ) as threshold
+      select coalesce((
+        select sort_value from sample group by sort_value, id
+        order by sort_value offset ${hideParameter(limit - 1, 'integer')} limit 1
+      ), ${sql.lit(MAX_SORT_VALUE)}) as threshold
       -- A sample that reached no limit already holds every match.
       where (select count(*) from sample) >= ${scanLimit}
     )
     select * from sample
     union
     select candidates.* from thresholds, scans,
-      lateral (${selectCandidates(request, boundedScan)} and sort_value <= threshold) as candidates
-    order by sort_value, id limit ${limit}`,
+      lateral (${selectCandidates(request, boundedScan)} and sort_value <= threshold) as candidates`;
+}
+
+/** When every dish has to be scanned, scans the term that lists them in the requested order instead. */
+function applyPresortedTerm(request: RankingRequest): RankingRequest {
+  const { matcher, order } = request;
+  const anyDishTerm = matcher.scanTerms.find((term) => term.id === ANY_DISH_TERM_ID);
+  if (!anyDishTerm || !order.presortedTermId) return request;
+  return {
+    ...request,
+    matcher: { ...matcher, scanTerms: [{ ...anyDishTerm, id: order.presortedTermId }] },
+    order: { sortValue: order.sortValue, minPriority: sql`-threshold` },
+  };
+}
+
+/** Returns exactly the first `limit` matches in the region. */
+export async function selectTopDishes(
+  connection: Connection,
+  request: RankingRequest,
+): Promise<RankedDish[]> {
+  const { matcher, region, limit } = request;
+  if (matcher.scanTerms.length === 0) return [];
+  const candidates = matcher.buildLookup
+    ? selectCandidates(request, matcher.buildLookup(region))
+    : selectBestCandidates(applyPresortedTerm(request));
+  return queryPrepared(
+    connection,
+    sql<RankedDish>`${candidates} order by sort_value, id limit ${hideParameter(limit, 'integer')}`,
   );
 }

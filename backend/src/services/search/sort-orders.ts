@@ -1,6 +1,7 @@
 import { VERDICT_POINTS, type SearchSort } from '@platazo/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { CircleRegion } from './regions';
+import { BY_PRICE_TERM_ID, BY_REVIEW_COUNT_TERM_ID } from './vocabulary';
 
 /**
  * SQL for the statement in ranking.ts. The bounds may read `threshold`, and `max_boost` and `min_distance_km`
@@ -9,15 +10,17 @@ import type { CircleRegion } from './regions';
 export interface SortOrder {
   /** Ascending. It may read `boost`. */
   sortValue: RawBuilder<number>;
-  /** Postings are ordered by score, so this bound shortens a scan. */
-  minScore?: RawBuilder<number>;
+  /** Postings are in order of priority, so this bound shortens a scan. */
+  minPriority?: RawBuilder<number>;
   /** An index condition that rejects postings during a scan. */
   bound?: RawBuilder<boolean>;
+  /** A term that every dish has, and whose priority is the negated sort value. */
+  presortedTermId?: number;
 }
 
 const ROUNDING_MARGIN = sql.raw('1e-9');
 
-export const SCORE_ORDER: SortOrder = { sortValue: sql`-score`, minScore: sql`-threshold` };
+export const SCORE_ORDER: SortOrder = { sortValue: sql`-score`, minPriority: sql`-threshold` };
 
 function isWithinDistance(circle: CircleRegion, maxDistanceKm: RawBuilder<number>) {
   return sql<boolean>`min_distance_km <= ${maxDistanceKm} and ${circle.isInBoundingBox(maxDistanceKm)}`;
@@ -30,7 +33,7 @@ function buildRankOrder(circle: CircleRegion): SortOrder {
   const maxScore = sql.lit(VERDICT_POINTS.perfect);
   return {
     sortValue: sql`-(score * (1 - ${circle.distanceKm} / ${diameterKm}) + boost)`,
-    minScore: sql`${minWeightedScore} / (1 - min_distance_km / ${diameterKm})`,
+    minPriority: sql`${minWeightedScore} / (1 - min_distance_km / ${diameterKm})`,
     bound: isWithinDistance(circle, sql`${diameterKm} * (1 - ${minWeightedScore} / ${maxScore})`),
   };
 }
@@ -42,8 +45,16 @@ export function buildSortOrder(sort: SearchSort, circle: CircleRegion): SortOrde
     case 'nearest':
       return { sortValue: circle.distanceKm, bound: isWithinDistance(circle, sql`threshold`) };
     case 'cheapest':
-      return { sortValue: sql`price_cents`, bound: sql`price_cents <= threshold::integer` };
+      return {
+        sortValue: sql`price_cents`,
+        bound: sql`price_cents <= threshold::integer`,
+        presortedTermId: BY_PRICE_TERM_ID,
+      };
     case 'most_reviewed':
-      return { sortValue: sql`-review_count`, bound: sql`review_count >= -threshold::integer` };
+      return {
+        sortValue: sql`-review_count`,
+        bound: sql`review_count >= -threshold::integer`,
+        presortedTermId: BY_REVIEW_COUNT_TERM_ID,
+      };
   }
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { selectArray } from '../../db/arrays';
+import { hideParameter } from '../../db/parameters';
 import { queryPrepared, type Connection } from '../../db/connection';
 import type { Row } from '../../db/tables';
 import { listOperands, type TermQuery } from './term-query';
@@ -7,15 +7,20 @@ import { ANY_DISH_TERM } from './terms';
 
 export type VocabularyEntry = Pick<Row<'search_terms'>, 'id' | 'term' | 'dish_count'>;
 
+/** The terms that every dish has. Their postings are in order of score, of price and of review count. */
 export const ANY_DISH_TERM_ID = 0;
+export const BY_PRICE_TERM_ID = -1;
+export const BY_REVIEW_COUNT_TERM_ID = -2;
 
 // Not stored in search_terms, where every new dish would wait for the lock of its row.
 const ANY_DISH_ENTRY: VocabularyEntry = { id: ANY_DISH_TERM_ID, term: ANY_DISH_TERM, dish_count: Infinity };
 
 /** A prefix with more completions is too costly to scan term by term. */
-const MAX_COMPLETION_COUNT = 40;
+const MAX_COMPLETION_COUNT = 200;
 /** The cost of the index probes for one term, in units of `dish_count`. */
-const TERM_PROBE_COST = 500;
+const TERM_PROBE_COST = 50;
+
+const MAX_CODE_POINT = 0x10ffff;
 
 /** Returns the entries of the terms of `query`, and of the first completions of its prefix. */
 export function loadVocabulary(connection: Connection, query: TermQuery): Promise<VocabularyEntry[]> {
@@ -23,13 +28,14 @@ export function loadVocabulary(connection: Connection, query: TermQuery): Promis
   if (operands.length === 0) return Promise.resolve([]);
   const terms = new Set(operands.filter((operand) => typeof operand === 'string'));
   const prefix = operands.find((operand) => typeof operand !== 'string')?.prefix ?? null;
+  const prefixParameter = hideParameter(prefix, 'text');
   return queryPrepared(
     connection,
     sql<VocabularyEntry>`
-    select id, term, dish_count from search_terms where term = any(${selectArray([...terms], 'text')})
+    select id, term, dish_count from search_terms where term = any(${hideParameter([...terms], 'text[]')})
     union (
       select id, term, dish_count from search_terms
-      where term between (select ${prefix}::text) and (select ${prefix}::text || chr(1114111))
+      where term between ${prefixParameter} and ${prefixParameter} || chr(${sql.lit(MAX_CODE_POINT)})
       order by term limit ${sql.lit(MAX_COMPLETION_COUNT + 1)}
     )`,
   );
