@@ -24,6 +24,17 @@ interface DishCardRow extends Omit<
   followed_verdicts: (UserSummaryRow & { verdict: Verdict; total_count: number })[] | null;
 }
 
+/** Up to this many followees, hashing them once is cheaper than a lookup for each review of a page of dishes. */
+const MAX_HASHED_FOLLOWEE_COUNT = 1000;
+
+function isAuthorFollowed(viewerId: string) {
+  const viewer = hideParameter(viewerId, 'uuid');
+  return sql<boolean>`case
+    when (select following_count from user_stats where user_id = ${viewer}) <= ${sql.lit(MAX_HASHED_FOLLOWEE_COUNT)}
+    then reviews.author_id in (select followee_id from follows where follower_id = ${viewer})
+    else ${isFollowedBy(viewerId, 'reviews.author_id')} end`;
+}
+
 function selectFollowedVerdicts(viewerId: string | null) {
   if (viewerId === null) return sql`null`;
   return sql`(select json_agg(followed) from (
@@ -32,7 +43,7 @@ function selectFollowedVerdicts(viewerId: string | null) {
       select author_id, verdict, count(*) over () as total_count,
         row_number() over (order by verdict = 'perfect' desc, verdict = 'good', created_at desc) as position
       from reviews
-      where dish_id = dishes.id and is_visible and ${isFollowedBy(viewerId, 'reviews.author_id')}
+      where dish_id = dishes.id and is_visible and ${isAuthorFollowed(viewerId)}
       order by position limit 3
     ) as top
     join users on users.id = top.author_id

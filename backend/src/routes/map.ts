@@ -11,7 +11,7 @@ import { getMapMarkers, selectPlaceMatches } from '../services/search/map-marker
 import { buildDishMatcher } from '../services/search/matcher';
 import { decodeSortKey, selectTopDishes } from '../services/search/ranking';
 import { buildViewportRegion } from '../services/search/regions';
-import { SCORE_ORDER } from '../services/search/sort-orders';
+import { PRIORITY_ORDER } from '../services/search/sort-orders';
 
 const PIN_DISH_COUNT = 10;
 const MAX_RANKED_CELL_COUNT = 700;
@@ -25,7 +25,7 @@ export function registerMapRoutes(app: FastifyInstance, context: AppContext): vo
     const rankedDishes = await selectTopDishes(context, {
       matcher: await buildDishMatcher(context, viewerId, query),
       region: buildViewportRegion(query, MAX_RANKED_CELL_COUNT),
-      order: SCORE_ORDER,
+      order: PRIORITY_ORDER,
       limit: query.limit + 1,
       after: decodeSortKey(query.cursor),
     });

@@ -24,7 +24,7 @@ import {
 } from './matcher';
 import { decodeSortKey, selectTopDishes, type RankedDish } from './ranking';
 import { buildCircleRegion } from './regions';
-import { buildSortOrder, SCORE_ORDER } from './sort-orders';
+import { buildSortOrder, PRIORITY_ORDER } from './sort-orders';
 
 /** The smaller circle is tried first, because it is scanned cell by cell. */
 const NEAREST_MATCH_RADII_KM = [MAX_RADIUS_KM, 100];
@@ -119,7 +119,7 @@ export async function listBlockingFilters(
   const blockingFilters: FilterName[] = [];
   for (const name of listActiveFilters(query)) {
     const matcher = await buildDishMatcher(context, viewerId, { ...query, [name]: NO_FILTERS[name] });
-    const dishes = await selectTopDishes(context, { matcher, region, order: SCORE_ORDER, limit: 1 });
+    const dishes = await selectTopDishes(context, { matcher, region, order: PRIORITY_ORDER, limit: 1 });
     if (dishes.length > 0) blockingFilters.push(name);
   }
   return blockingFilters;

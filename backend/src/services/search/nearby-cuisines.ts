@@ -32,7 +32,7 @@ export async function listNearbyCuisines(context: AppContext, viewerId: string |
           select dish_id from search_postings
           where term_id = (select id from search_terms where term = cuisines.term)
             and cell between first_cell and last_cell and ${region.condition}
-          order by cell desc, score desc offset 0
+          order by cell desc, priority desc offset 0
         ) as best, ${selectDishCover(viewerId, 'best.dish_id')} as cover
         limit 1
       ) as cover

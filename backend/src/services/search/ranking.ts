@@ -7,16 +7,13 @@ import { MAX_CORRECTION_COUNT } from './corrections';
 import { getTextBoost, type DishMatcher } from './matcher';
 import type { Region } from './regions';
 import { selectScans } from './scans';
-import type { SortOrder } from './sort-orders';
+import { PRIORITY_ORDER, type SortOrder } from './sort-orders';
 import { formatTsQuery } from './term-query';
 import { ANY_DISH_TERM_ID } from './vocabulary';
 
 /** Larger than any sort value, and still a valid integer. */
 const MAX_SORT_VALUE = 1e9;
 const MAX_INTERPRETATION_COUNT = 5 + MAX_CORRECTION_COUNT;
-
-/** The size of the sample in pages. Without `minPriority` the best postings do not come first, so more are needed. */
-const SAMPLE_PAGES = { ordered: { perScan: 4, total: 10 }, unordered: { perScan: 30, total: 30 } };
 
 const sortKeySchema = z.object({ sort_value: z.number(), id: z.guid() });
 type SortKey = z.infer<typeof sortKeySchema>;
@@ -73,8 +70,7 @@ function selectCandidates(
  */
 function selectBestCandidates(request: RankingRequest) {
   const { matcher, region, order, limit } = request;
-  const samplePages = order.minPriority ? SAMPLE_PAGES.ordered : SAMPLE_PAGES.unordered;
-  const scanLimit = hideParameter(limit * samplePages.perScan, 'integer');
+  const scanLimit = hideParameter(limit * order.samplePages.perScan, 'integer');
   const scanEnd = sql`term_id = scans.term_id and cell <= last_cell`;
   const sampleScan = sql`${scanEnd} and cell >= first_cell order by cell desc, priority desc`;
   // The row comparison makes the scan start at minPriority.
@@ -86,7 +82,7 @@ function selectBestCandidates(request: RankingRequest) {
   return sql`
     with scans as (${selectScans(matcher, region)}), sample as (
       select candidates.* from scans, lateral (${selectCandidates(request, sampleScan)} limit ${scanLimit}) as candidates
-      limit ${hideParameter(limit * samplePages.total, 'integer')}
+      limit ${hideParameter(limit * order.samplePages.total, 'integer')}
     ), thresholds as materialized (
       select coalesce((
         select sort_value from sample group by sort_value, id
@@ -109,7 +105,7 @@ function applyPresortedTerm(request: RankingRequest): RankingRequest {
   return {
     ...request,
     matcher: { ...matcher, scanTerms: [{ ...anyDishTerm, id: order.presortedTermId }] },
-    order: { sortValue: order.sortValue, minPriority: sql`-threshold` },
+    order: PRIORITY_ORDER,
   };
 }
 

@@ -14,13 +14,23 @@ export interface SortOrder {
   minPriority?: RawBuilder<number>;
   /** An index condition that rejects postings during a scan. */
   bound?: RawBuilder<boolean>;
+  /** The size of the sample that gives the threshold, in pages. */
+  samplePages: { perScan: number; total: number };
   /** A term that every dish has, and whose priority is the negated sort value. */
   presortedTermId?: number;
 }
 
 const ROUNDING_MARGIN = sql.raw('1e-9');
 
-export const SCORE_ORDER: SortOrder = { sortValue: sql`-score`, minPriority: sql`-threshold` };
+/** The best postings do not come first, so the sample must be large. */
+const UNORDERED_SAMPLE_PAGES = { perScan: 30, total: 30 };
+
+/** The order of the index, which is by score unless the term is a presorted one. */
+export const PRIORITY_ORDER: SortOrder = {
+  sortValue: sql`-priority`,
+  minPriority: sql`-threshold`,
+  samplePages: { perScan: 1, total: 30 },
+};
 
 function isWithinDistance(circle: CircleRegion, maxDistanceKm: RawBuilder<number>) {
   return sql<boolean>`min_distance_km <= ${maxDistanceKm} and ${circle.isInBoundingBox(maxDistanceKm)}`;
@@ -35,6 +45,7 @@ function buildRankOrder(circle: CircleRegion): SortOrder {
     sortValue: sql`-(score * (1 - ${circle.distanceKm} / ${diameterKm}) + boost)`,
     minPriority: sql`${minWeightedScore} / (1 - min_distance_km / ${diameterKm})`,
     bound: isWithinDistance(circle, sql`${diameterKm} * (1 - ${minWeightedScore} / ${maxScore})`),
+    samplePages: { perScan: 4, total: 10 },
   };
 }
 
@@ -43,17 +54,23 @@ export function buildSortOrder(sort: SearchSort, circle: CircleRegion): SortOrde
     case 'best':
       return buildRankOrder(circle);
     case 'nearest':
-      return { sortValue: circle.distanceKm, bound: isWithinDistance(circle, sql`threshold`) };
+      return {
+        sortValue: circle.distanceKm,
+        bound: isWithinDistance(circle, sql`threshold`),
+        samplePages: UNORDERED_SAMPLE_PAGES,
+      };
     case 'cheapest':
       return {
         sortValue: sql`price_cents`,
         bound: sql`price_cents <= threshold::integer`,
+        samplePages: UNORDERED_SAMPLE_PAGES,
         presortedTermId: BY_PRICE_TERM_ID,
       };
     case 'most_reviewed':
       return {
         sortValue: sql`-review_count`,
         bound: sql`review_count >= -threshold::integer`,
+        samplePages: UNORDERED_SAMPLE_PAGES,
         presortedTermId: BY_REVIEW_COUNT_TERM_ID,
       };
   }
