@@ -4,6 +4,7 @@ import type { AppContext } from '../context';
 import { requireFound } from '../errors';
 import { queryPrepared } from './connection';
 import { loadDishes, selectDishCover } from './dishes';
+import { hideParameter } from './parameters';
 import type { Row } from './tables';
 import {
   buildPhotoUrl,
@@ -25,7 +26,7 @@ interface ListSummaryRow extends Omit<Row<'lists'>, 'owner_id' | 'is_hidden' | '
 /** True when the viewer may see the row of `lists`. The query must join the owner as `users`. */
 export function isListVisible(viewerId: string | null) {
   return sql<boolean>`not lists.is_hidden
-    and (lists.visibility = 'public' or lists.owner_id = ${viewerId}) and ${isUserVisible(viewerId)}`;
+    and (lists.visibility = 'public' or lists.owner_id = ${hideParameter(viewerId, 'uuid')}) and ${isUserVisible(viewerId)}`;
 }
 
 /** True unless the dish in `dishIdColumn` or its place is hidden. */
@@ -70,12 +71,12 @@ export async function loadListSummaries(
     select lists.id, lists.title, lists.description, lists.visibility, lists.save_count, lists.created_at,
       lists.updated_at, ${selectUserSummary(viewerId)},
       (select count(*)::int from list_items where list_id = lists.id and ${isDishVisible('list_items.dish_id')}) as item_count,
-      ${existsPerRow(sql`select from saved_lists where user_id = ${viewerId} and list_id = lists.id`)} as is_saved,
+      ${existsPerRow(sql`select from saved_lists where user_id = ${hideParameter(viewerId, 'uuid')} and list_id = lists.id`)} as is_saved,
       array(
         select to_json(cover) from list_items, ${selectDishCover(viewerId, 'list_items.dish_id')} as cover
         where list_id = lists.id order by rank limit ${sql.lit(MAX_COVER_COUNT)}
       ) as covers
-    from unnest(${listIds}::uuid[]) with ordinality as requested (id, position)
+    from unnest(${hideParameter(listIds, 'uuid[]')}) with ordinality as requested (id, position)
     join lists on lists.id = requested.id
     join users on users.id = lists.owner_id
     where ${isListVisible(viewerId)}

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../context';
 import { queryPrepared } from './connection';
 import type { TimeKey } from './paging';
+import { hideParameter } from './parameters';
 import { PLACE_JSON } from './places';
 import type { Row } from './tables';
 import {
@@ -72,9 +73,9 @@ export async function loadReviews(
   reviewIds: string[],
 ): Promise<Review[]> {
   if (reviewIds.length === 0) return [];
-  const viewerLike = sql`select from likes where user_id = ${viewerId} and review_id = reviews.id`;
+  const viewerLike = sql`select from likes where user_id = ${hideParameter(viewerId, 'uuid')} and review_id = reviews.id`;
   const viewerListWithDish = sql`
-    select from lists where owner_id = ${viewerId}
+    select from lists where owner_id = ${hideParameter(viewerId, 'uuid')}
       and ${existsPerRow(sql`select from list_items where list_id = lists.id and dish_id = reviews.dish_id`)}`;
   const rows = await queryPrepared(
     context,
@@ -84,7 +85,7 @@ export async function loadReviews(
       reviews.cuisine, reviews.diet_tags, reviews.denied_diet_tags, reviews.like_count, reviews.created_at,
       reviews.edited_at, ${PLACE_JSON} as place, ${selectUserSummary(viewerId)},
       ${existsPerRow(viewerLike)} as is_liked, ${existsPerRow(viewerListWithDish)} as is_dish_saved
-    from unnest(${reviewIds}::uuid[]) with ordinality as requested (id, position)
+    from unnest(${hideParameter(reviewIds, 'uuid[]')}) with ordinality as requested (id, position)
     join reviews on reviews.id = requested.id
     join dishes on dishes.id = reviews.dish_id
     join places on places.id = dishes.place_id

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../context';
 import { ApiError, requireFound } from '../errors';
 import { queryPrepared, type Transaction } from './connection';
+import { hideParameter } from './parameters';
 
 export function buildPhotoUrl({ publicUrl }: AppContext, mediaId: string): string {
   return `${publicUrl}/media/${mediaId}`;
@@ -12,14 +13,14 @@ export function buildPhotoUrl({ publicUrl }: AppContext, mediaId: string): strin
 export function isNotBlocked(viewerId: string | null, userIdColumn: string) {
   if (viewerId === null) return sql<boolean>`true`;
   return sql<boolean>`${sql.raw(userIdColumn)} <> all(array(
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
+    select blocked_id from blocks where blocker_id = ${hideParameter(viewerId, 'uuid')}
+    union all select blocker_id from blocks where blocked_id = ${hideParameter(viewerId, 'uuid')}))`;
 }
 
 /** True when the viewer may see the row of `users`. */
 export function isUserVisible(viewerId: string | null) {
   return sql<boolean>`users.handle is not null
-    and (not users.is_hidden or users.id = ${viewerId}) and ${isNotBlocked(viewerId, 'users.id')}`;
+    and (not users.is_hidden or users.id = ${hideParameter(viewerId, 'uuid')}) and ${isNotBlocked(viewerId, 'users.id')}`;
 }
 
 /**
@@ -33,7 +34,7 @@ export function existsPerRow(subquery: RawBuilder<unknown>) {
 export function isFollowedBy(viewerId: string | null, userIdColumn: string) {
   if (viewerId === null) return sql<boolean>`false`;
   return existsPerRow(
-    sql`select from follows where follower_id = ${viewerId} and followee_id = ${sql.raw(userIdColumn)}`,
+    sql`select from follows where follower_id = ${hideParameter(viewerId, 'uuid')} and followee_id = ${sql.raw(userIdColumn)}`,
   );
 }
 
@@ -70,7 +71,7 @@ export async function loadUserSummaries(
     context,
     sql<UserSummaryRow>`
     select ${selectUserSummary(viewerId)}
-    from unnest(${userIds}::uuid[]) with ordinality as requested (id, position)
+    from unnest(${hideParameter(userIds, 'uuid[]')}) with ordinality as requested (id, position)
     join users on users.id = requested.id
     where ${isUserVisible(viewerId)}
     order by requested.position`,
