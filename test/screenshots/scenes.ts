@@ -99,13 +99,13 @@ const requestCode: Step = async (phone, texts) => {
   await phone.tapButton(texts.signIn.title);
   await phone.fillField(texts.signIn.email, `cook${Date.now() % 1e6}@example.test`);
   await phone.tapButton(texts.signIn.sendCode);
-  await phone.waitForText(texts.signIn.codeTitle);
+  await phone.expectText(texts.signIn.codeTitle);
 };
 
 const enterCode: Step = async (phone, texts, { getLatestCode }) => {
   await phone.fillField(texts.signIn.code, getLatestCode());
   await phone.tapButton(texts.common.continue);
-  await phone.waitForText(texts.signIn.handleTitle);
+  await phone.expectText(texts.signIn.handleTitle);
 };
 
 export const SCENES: Record<string, Scene> = {
@@ -224,7 +224,7 @@ export const SCENES: Record<string, Scene> = {
   'post-offline': { arrange: chainSteps(fillPost, goOffline, tapPublish) },
   'post-published': {
     user: 'author',
-    arrange: chainSteps(fillPost, tapPublish, (phone, texts) => phone.waitForText(texts.post.published)),
+    arrange: chainSteps(fillPost, tapPublish, (phone, texts) => phone.expectText(texts.post.published)),
   },
   drafts: {
     arrange: chainSteps(

@@ -3,8 +3,9 @@ import { es } from '@platazo/frontend/src/i18n/es';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { useApp } from '../e2e/support/app';
+import { usePhones } from '../e2e/support/app';
 import type { Phone } from '../e2e/support/phone';
+import { useTestServer } from '../support/server';
 import { createFixtures, SAMPLE_PACK_DIRECTORY, type Fixtures } from './fixtures';
 import { SCENES, type Scene } from './scenes';
 
@@ -13,7 +14,8 @@ const ANIMATION_TIME_MS = 700;
 const MAP_RENDER_TIME_MS = 3000;
 const UNTRANSLATED_PATTERN = new RegExp(`\\b(${Object.keys(en).join('|')})\\.[a-z]\\w+|\\{\\{|undefined|NaN`);
 
-const { server, openPhone } = useApp({ packDirectory: SAMPLE_PACK_DIRECTORY });
+const server = useTestServer({ packDirectory: SAMPLE_PACK_DIRECTORY });
+const openPhone = usePhones(server);
 let fixtures: Fixtures;
 
 beforeAll(async () => {

@@ -1,15 +1,14 @@
 import type { Browser } from 'playwright-core';
-import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
-import { useTestServer } from '../../support/server';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, inject } from 'vitest';
+import { startTestServer, type TestServer } from '../../support/server';
 import { launchChromium } from './chromium';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 
 /** Where the preview places the phone. */
 export const PHONE_POSITION = { lat: 40.4215, lng: -3.7035 };
 
-/** Runs one server and one browser for the enclosing file. A console error in any phone fails its test. */
-export function useApp(serverOptions?: Record<string, any>) {
-  const server = useTestServer(serverOptions);
+/** Runs one browser for the enclosing file. A console error in any phone fails its test. */
+export function usePhones(server: TestServer) {
   const phones: Phone[] = [];
   let browser: Browser;
 
@@ -39,5 +38,15 @@ export function useApp(serverOptions?: Record<string, any>) {
     return phone;
   }
 
-  return { server, openPhone };
+  return openPhone;
+}
+
+/** Gives every test of the enclosing file an empty server. */
+export function useApp(serverOptions?: Record<string, any>) {
+  const server = {} as TestServer;
+  beforeEach(async () => {
+    Object.assign(server, await startTestServer(serverOptions));
+  });
+  afterEach(() => server.close());
+  return { server, openPhone: usePhones(server) };
 }

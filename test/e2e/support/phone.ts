@@ -1,7 +1,7 @@
 import type { Browser, Locator } from 'playwright-core';
 import { createClient } from '../../support/client';
 
-const ACTION_TIMEOUT_MS = 40_000;
+const ACTION_TIMEOUT_MS = 30_000;
 // Chromium logs these for any failed request, including the failures that tests cause on purpose.
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to|Failed to fetch/;
 
@@ -98,7 +98,13 @@ export async function createPhone(
     tapText: (text: string | RegExp) => getByText(text).click(),
     tapTab: (name: string) => getByRole('tab', new RegExp(`${name}$`)).click(),
     fillField: (label: string, text: string) => getByRole('textbox', label).fill(text),
-    waitForText: (text: string | RegExp) => getByText(text).waitFor(),
+    /** The `expect` methods wait for their condition and fail the test on timeout. */
+    expectRole: (...query: Parameters<typeof getByRole>) => getByRole(...query).waitFor(),
+    expectText: (text: string | RegExp) => getByText(text).waitFor(),
+    expectNoText: (text: string | RegExp) => getByText(text).waitFor({ state: 'detached' }),
+    /** Waits until the offline cache, which is written at most once a second, holds `text`. */
+    waitForSavedCopy: (text: string) =>
+      page.waitForFunction((expected) => localStorage['query-cache']?.includes(expected), text),
     /** Closes the app and starts it again with its stored data. */
     relaunch: (launchPath = '/') => page.goto(launchPath),
   };
