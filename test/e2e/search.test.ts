@@ -161,7 +161,7 @@ test("swiping a dish's carousel moves to the next photo", async () => {
   const phone = await openPhone({ path: `/s/dish/${dish.id}` });
   await phone.expectText('1 / 2');
 
-  await dragByTouch(phone, phone.getByRole('button', 'View photo').first(), { deltaX: -190 });
+  await dragByTouch(phone, phone.getByRole('button', 'View photo').first(), { startX: 150, deltaX: -300 });
 
   await phone.expectText('2 / 2');
 });

@@ -51,6 +51,8 @@ export function MapLibreView({ camera, markers, isStatic, onLoad, onRegionChange
       dragRotate: false,
       attributionControl: { compact: false },
     });
+    // The basemap comes from the dev server, so it is expected to fail offline.
+    newMap.on('error', ({ error }) => console.warn(error.message));
     newMap.on('moveend', () => reportRegion(newMap));
     newMap.once('style.load', () => {
       setMap(newMap);

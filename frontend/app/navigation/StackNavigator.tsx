@@ -26,9 +26,6 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-// A link to another id opens a new page instead of changing the parameters of the current one.
-const getRouteId = ({ params }: { params: { id: string } }) => params.id;
-
 export function StackNavigator() {
   const member = useMember();
   const hasSeenOnboarding = useAppSelector((state) => state.preferences.hasSeenOnboarding);
@@ -40,15 +37,15 @@ export function StackNavigator() {
       <Stack.Screen name="Onboarding" component={OnboardingPage} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SignIn" component={SignInPage} />
-      <Stack.Screen name="Dish" component={DishPage} getId={getRouteId} />
+      <Stack.Screen name="Dish" component={DishPage} />
       <Stack.Screen name="Place" component={PlacePage} />
-      <Stack.Screen name="Review" component={ReviewPage} getId={getRouteId} />
-      <Stack.Screen name="Profile" component={ProfilePage} getId={getRouteId} />
+      <Stack.Screen name="Review" component={ReviewPage} />
+      <Stack.Screen name="Profile" component={ProfilePage} />
       <Stack.Screen name="Followers" component={FollowsPage} />
       <Stack.Screen name="Following" component={FollowsPage} />
       <Stack.Screen name="UserLists" component={UserListsPage} />
       <Stack.Screen name="FindPeople" component={FindPeoplePage} />
-      <Stack.Screen name="List" component={ListPage} getId={getRouteId} />
+      <Stack.Screen name="List" component={ListPage} />
       <Stack.Screen name="ListMap" component={ListMapPage} />
       <Stack.Screen name="Settings" component={SettingsPage} />
       <Stack.Screen name="About" component={AboutPage} />

@@ -9,6 +9,10 @@ const getSharePattern = (target: ShareTarget) => getSharePath(target, ':id');
 export function createLinkingOptions(apiUrl: string): LinkingOptions<StackParams> {
   return {
     prefixes: [Linking.createURL('/'), apiUrl],
+    // The default gives up after 150 ms, which drops the link on a slow cold start.
+    getInitialURL: Linking.getInitialURL,
+    // With no action, a link resets the pages, so that it never opens under a sheet or the camera.
+    getActionFromState: () => undefined,
     config: {
       initialRouteName: 'Tabs',
       screens: {

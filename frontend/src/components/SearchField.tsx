@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 import { space } from './tokens';
 
-export function SearchField(props: TextFieldProps & { onChangeText: (text: string) => void }) {
+export function SearchField(props: TextFieldProps) {
   const { t } = useTranslation();
   const clearButton = (
     <View style={styles.clearButton}>

@@ -83,7 +83,7 @@ export function Sheet(props: SheetProps) {
     <Overlay label={props.title} onClose={props.onClose}>
       <Backdrop onPress={props.onClose} />
       <KeyboardAvoidingView
-        behavior="padding"
+        behavior="padding" keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + space.xl }]}
       >
         <SheetPanel {...props} bottomInset={insets.bottom} />

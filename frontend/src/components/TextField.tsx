@@ -10,6 +10,7 @@ import { colors, radius, space, typography } from './tokens';
 export interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
+  onChangeText: (text: string) => void;
   /** The label is then read by screen readers only. */
   isLabelHidden?: boolean;
   isFigure?: boolean;
@@ -32,9 +33,20 @@ export function TextField({
   accessory,
   characterLimit,
   style,
+  value,
+  onChangeText,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  // In an overlay `value` arrives one commit after the keystroke, and a native input would revert in between.
+  const [shown, setShown] = useState({ text: value, forValue: value });
+  if (shown.forValue !== value) setShown({ text: value, forValue: value });
+
+  function handleChangeText(text: string) {
+    setShown({ text, forValue: value });
+    onChangeText(text);
+  }
+
   return (
     <Column gap="xs">
       {!isLabelHidden && <SectionHeading title={label} />}
@@ -42,6 +54,8 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          value={shown.text}
+          onChangeText={handleChangeText}
           placeholderTextColor={colors.muted}
           selectionColor={colors.edgeFocused}
           keyboardAppearance="dark"
@@ -57,7 +71,7 @@ export function TextField({
           {...inputProps}
         />
         {accessory}
-        {characterLimit !== undefined && <CharacterCounter text={inputProps.value} limit={characterLimit} />}
+        {characterLimit !== undefined && <CharacterCounter text={value} limit={characterLimit} />}
       </View>
       <FieldError message={error} />
       {!error && hint !== undefined && <Text variant="caption">{hint}</Text>}

@@ -118,15 +118,15 @@ export async function publishPost(phone: Phone) {
   await phone.expectText('Published!');
 }
 
-/** Drags with one finger from the center of `source`. */
-export async function dragByTouch({ context, page }: Phone, source: Locator, { deltaX = 0, deltaY = 0 }) {
+/** Drags with one finger from `startX` points right of the center of `source`. */
+export async function dragByTouch({ context, page }: Phone, source: Locator, { startX = 0, deltaX = 0, deltaY = 0 }) {
   const stepCount = 15;
   await source.hover();
   const box = await source.boundingBox();
   const session = await context.newCDPSession(page);
   for (let step = 0; step <= stepCount; step += 1) {
     const point = {
-      x: box.x + box.width / 2 + (deltaX * step) / stepCount,
+      x: box.x + box.width / 2 + startX + (deltaX * step) / stepCount,
       y: box.y + box.height / 2 + (deltaY * step) / stepCount,
     };
     await session.send('Input.dispatchTouchEvent', {
