@@ -90,3 +90,8 @@
     pointer-events: none;
   }
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background: #fff7e8 !important;
+}

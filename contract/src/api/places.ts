@@ -20,6 +20,8 @@ export const areaSchema = z.object({
   /** The town's name, in the caller's language where one is known. */
   name: z.string(),
   postalCode: z.string().nullable(),
+  /** A state or region abbreviation such as "IL", in countries that have them. */
+  regionCode: z.string().nullable(),
   /** ISO 3166-1 alpha-2. */
   country: z.string(),
   /** In the caller's language, because Hermes has no Intl.DisplayNames. */

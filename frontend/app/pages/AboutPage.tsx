@@ -6,6 +6,7 @@ import { PageHeader } from '../../src/components/PageHeader';
 import { Panel } from '../../src/components/Panel';
 import { Section } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
+import { LegalLinks } from '../../src/features/sign-in/LegalLinks';
 
 export function AboutPage() {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function AboutPage() {
             <Text>{t('about.fonts')}</Text>
           </Panel>
         </Section>
+        <LegalLinks />
       </PageScroll>
     </Page>
   );

@@ -1,14 +1,12 @@
-import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import welcomeImage from '../../assets/welcome.jpg';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../src/components/Button';
+import { DishCollage } from '../../src/components/DishCollage';
 import { Entrance } from '../../src/components/Entrance';
 import { Logo } from '../../src/components/Logo';
 import { Page, useBottomInset } from '../../src/components/Page';
 import { Text } from '../../src/components/Text';
-import { colors, space } from '../../src/components/tokens';
+import { space } from '../../src/components/tokens';
 import { useAppDispatch } from '../../src/data/store';
 import { updatePreferences } from '../../src/data/store/preferences';
 import { LanguageChoice } from '../../src/features/settings/LanguageChoice';
@@ -31,14 +29,7 @@ export function OnboardingPage() {
   return (
     <Page isFullBleed>
       <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom }]}>
-        <View style={styles.collage}>
-          <Image aria-hidden source={welcomeImage} contentFit="cover" style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={[colors.backdrop, colors.clear, colors.clear, colors.page]}
-            locations={[0, 0.18, 0.55, 0.97]}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
+        <DishCollage style={styles.collage} />
         <Entrance style={styles.content}>
           <Logo isLarge />
           <Text variant="lead">{t('onboarding.tagline')}</Text>

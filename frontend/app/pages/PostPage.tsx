@@ -16,7 +16,7 @@ export function PostPage() {
   const openDraftId = useAppSelector((state) => findLast(selectOwnDrafts(state), 'isOpen')?.id);
 
   const header = (
-    <PageHeader isTab title={t('tabs.Post')}>
+    <PageHeader isTab title={t('post.tabTitle')}>
       {draftCount > 0 && (
         <Chip label={t('drafts.count', { draftCount })} onPress={() => navigation.openPage('Drafts')} />
       )}

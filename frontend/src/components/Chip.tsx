@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,6 +38,11 @@ export function Chip({ label, icon, isSelected = false, kind = 'action', style, 
   );
 }
 
+/** Wrapping chips. Their touch targets already space the rows. */
+export function ChipGroup({ children }: { children: ReactNode }) {
+  return <View style={styles.group}>{children}</View>;
+}
+
 export const selectableStyles = StyleSheet.create({
   idle: {
     borderRadius: radius.chip,
@@ -48,6 +54,7 @@ export const selectableStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: 38,

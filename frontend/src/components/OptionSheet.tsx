@@ -1,7 +1,11 @@
 import { View } from 'react-native';
+import { Chip, ChipGroup } from './Chip';
 import { CheckRow } from './MenuRow';
 import type { Option } from './Segments';
 import { Sheet } from './Sheet';
+
+// More options than this are shown as chips, so that all of them fit on screen.
+const MAX_LIST_LENGTH = 8;
 
 interface OptionListProps<Value> {
   options: Option<Value>[];
@@ -31,7 +35,8 @@ export function OptionSheet<Value>({
   title,
   onClose,
   onChange,
-  ...listProps
+  options,
+  value,
 }: OptionListProps<Value> & { title: string; onClose: () => void }) {
   function handleChange(value: Value) {
     onClose();
@@ -39,7 +44,21 @@ export function OptionSheet<Value>({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <OptionList {...listProps} onChange={handleChange} />
+      {options.length > MAX_LIST_LENGTH ? (
+        <ChipGroup>
+          {options.map((option) => (
+            <Chip
+              key={option.label}
+              kind="toggle"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => handleChange(option.value)}
+            />
+          ))}
+        </ChipGroup>
+      ) : (
+        <OptionList options={options} value={value} onChange={handleChange} />
+      )}
     </Sheet>
   );
 }

@@ -83,7 +83,8 @@ export function Sheet(props: SheetProps) {
     <Overlay label={props.title} onClose={props.onClose}>
       <Backdrop onPress={props.onClose} />
       <KeyboardAvoidingView
-        behavior="padding" keyboardVerticalOffset={-insets.bottom}
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + space.xl }]}
       >
         <SheetPanel {...props} bottomInset={insets.bottom} />

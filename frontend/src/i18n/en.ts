@@ -97,7 +97,7 @@ export const en = {
     elsewhere: 'The same dish nearby',
     followedFirst: 'People you follow first',
     followedVerdict: '{{name}} says {{verdict}}',
-    latestPrice: 'Median price; latest from {{date}}.',
+    latestPrice: 'Median price, last reported {{date}}.',
     noReviews: 'No reviews yet',
     noReviewsMessage: 'Have you tried it? Yours can be the first.',
     review: 'Review this dish',
@@ -105,7 +105,7 @@ export const en = {
     reviewCount_one: '{{count}} review',
     reviewCount_other: '{{count}} reviews',
     score: 'Score {{score}} of {{max}}',
-    scoreExplanation: 'The score averages the verdicts (1 to 3) and stays near 2 until there are many.',
+    scoreExplanation: 'The score averages the verdicts; a few count for less than many.',
   },
   drafts: {
     count: 'Drafts · {{draftCount}}',
@@ -344,6 +344,7 @@ export const en = {
     didYouMean: 'Did you mean',
     dish: 'Dish',
     dishPrompt: 'Dish, tapa, drink…',
+    dishRequired: 'Name the dish.',
     first: 'Post your first dish',
     firstReview: "You're the first to review it.",
     guestMessage:
@@ -365,6 +366,7 @@ export const en = {
     replaceMessage: 'You have already reviewed this dish. Publishing replaces your earlier review.',
     saveDraft: 'Save draft',
     score: 'Score of {{max}}',
+    tabTitle: 'Post a dish',
     title: 'Post a dish',
     usualPrice: 'Usually {{price}}',
     verdict: 'Your verdict',

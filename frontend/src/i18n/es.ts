@@ -99,7 +99,7 @@ export const es: typeof en = {
     elsewhere: 'El mismo plato, cerca',
     followedFirst: 'Primero, gente que sigues',
     followedVerdict: '{{name}} dice {{verdict}}',
-    latestPrice: 'Precio mediano; el último es del {{date}}.',
+    latestPrice: 'Precio mediano, el último del {{date}}.',
     noReviews: 'Aún no hay reseñas',
     noReviewsMessage: '¿Lo has probado? La tuya puede ser la primera.',
     review: 'Reseñar este plato',
@@ -107,7 +107,7 @@ export const es: typeof en = {
     reviewCount_one: '{{count}} reseña',
     reviewCount_other: '{{count}} reseñas',
     score: 'Nota {{score}} de {{max}}',
-    scoreExplanation: 'La nota promedia los veredictos (de 1 a 3) y ronda el 2 mientras hay pocos.',
+    scoreExplanation: 'La nota promedia los veredictos; pocos pesan menos que muchos.',
   },
   drafts: {
     count: 'Borradores · {{draftCount}}',
@@ -346,6 +346,7 @@ export const es: typeof en = {
     didYouMean: '¿Quieres decir…?',
     dish: 'Plato',
     dishPrompt: 'Plato, tapa, bebida…',
+    dishRequired: 'Ponle nombre al plato.',
     first: 'Publica tu primer plato',
     firstReview: 'Nadie lo había reseñado antes que tú.',
     guestMessage:
@@ -367,6 +368,7 @@ export const es: typeof en = {
     replaceMessage: 'Ya has reseñado este plato. Si publicas, se sustituye tu reseña anterior.',
     saveDraft: 'Guardar borrador',
     score: 'Nota sobre {{max}}',
+    tabTitle: 'Publicar',
     title: 'Publicar plato',
     usualPrice: 'Suele costar {{price}}',
     verdict: 'Tu veredicto',

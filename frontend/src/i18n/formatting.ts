@@ -27,7 +27,8 @@ export function formatTimeAgo(timestamp: string | number, language: Language): s
   // A device clock that runs behind the server's must not give "in a few seconds".
   return dayjs(Math.min(dayjs(timestamp).valueOf(), Date.now()))
     .locale(language)
-    .fromNow();
+    .fromNow()
+    .replace(/minut[eo]s/, 'min');
 }
 
 export function formatDate(timestamp: string, language: Language): string {

@@ -119,7 +119,11 @@ export async function publishPost(phone: Phone) {
 }
 
 /** Drags with one finger from `startX` points right of the center of `source`. */
-export async function dragByTouch({ context, page }: Phone, source: Locator, { startX = 0, deltaX = 0, deltaY = 0 }) {
+export async function dragByTouch(
+  { context, page }: Phone,
+  source: Locator,
+  { startX = 0, deltaX = 0, deltaY = 0 },
+) {
   const stepCount = 15;
   await source.hover();
   const box = await source.boundingBox();

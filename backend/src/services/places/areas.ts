@@ -12,12 +12,15 @@ const BUSIEST_PLACE_COUNT = 1000;
 
 type AreaSource = Pick<Row<'towns'>, 'name' | 'name_es' | 'name_en' | 'country' | 'lat' | 'lng'> & {
   code?: string;
+  region_code?: string;
 };
 
 function buildArea(source: AreaSource, language: Language): Area {
   return {
     name: source[`name_${language}`] ?? source.name,
     postalCode: source.code ?? null,
+    // Most countries have numeric codes, which tell a reader nothing.
+    regionCode: source.region_code?.match(/^[A-Z]{2,3}$/)?.[0] ?? null,
     country: source.country,
     countryName: getCountryName(source.country, language),
     lat: source.lat,

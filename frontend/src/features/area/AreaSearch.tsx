@@ -1,4 +1,4 @@
-import { endpoints, type Area } from '@platazo/contract';
+import { computeDistanceKm, endpoints, type Area } from '@platazo/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +9,30 @@ import { QueryFallback } from '../../components/QueryState';
 import { SearchField } from '../../components/SearchField';
 import { useApiQuery } from '../../data/queries/useApiQuery';
 import { useDebouncedText } from '../../data/useDebouncedText';
-import { joinDetails } from '../../i18n/formatting';
-import { useCoarseAreaQuery } from './useArea';
+import { formatDistance, joinDetails } from '../../i18n/formatting';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useAreaPosition } from './useArea';
 
 /** The town or postal code box with its results. */
 export function AreaSearch({ onSelect }: { onSelect: (area: Area) => void }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [text, setText] = useState('');
   const q = useDebouncedText(text);
-  const position = useCoarseAreaQuery();
+  const position = useAreaPosition();
   const query = useApiQuery(endpoints.searchPlaces, q ? { query: { q, ...position } } : null, {
     placeholderData: keepPreviousData,
   });
   const areas = query.data?.areas;
+
+  // The distance tells apart towns that share a name and a country.
+  const describeArea = (area: Area) =>
+    joinDetails(
+      area.postalCode,
+      area.regionCode,
+      area.countryName,
+      position && formatDistance(computeDistanceKm(position, area), language),
+    );
 
   return (
     <Column gap="sm">
@@ -37,7 +48,7 @@ export function AreaSearch({ onSelect }: { onSelect: (area: Area) => void }) {
               key={`${area.name}:${area.postalCode}:${area.lat}:${area.lng}`}
               icon="business-outline"
               label={area.name}
-              description={joinDetails(area.postalCode, area.countryName)}
+              description={describeArea(area)}
               onPress={() => onSelect(area)}
             />
           ))}

@@ -44,5 +44,5 @@ export const DishCard = memo(function DishCard({ dish, isFeatured, onOpen }: Dis
 
 const styles = StyleSheet.create({
   details: { alignSelf: 'stretch', paddingTop: 2 },
-  figures: { marginTop: 'auto', justifyContent: 'space-between', rowGap: 0 },
+  figures: { marginTop: 'auto', rowGap: 0 },
 });

@@ -53,7 +53,7 @@ export function DishRow({
           <Text variant="strong" numberOfLines={2}>
             {dish.name}
           </Text>
-          <Row style={styles.figures}>
+          <Row wrap style={styles.figures}>
             {detail === 'place' ? (
               <PlaceLine place={dish.place} />
             ) : (
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   withoutAccessory: { paddingRight: space.md },
   rank: { minWidth: 20, flexShrink: 0 },
-  figures: { justifyContent: 'space-between' },
+  figures: { rowGap: 0 },
 });

@@ -23,7 +23,7 @@ export function DishTile({ dish, badge }: { dish: Dish; badge?: string }) {
         <View>
           <Photo source={dish} width={PHOTO_WIDTH} borderRadius={0} />
           <PhotoScrim style={styles.scrim}>
-            <MedianPrice dish={dish} alignment="flex-start" />
+            <MedianPrice dish={dish} layout="start" />
           </PhotoScrim>
           <View style={styles.badge}>
             {badge !== undefined && <Badge tone="flame" icon="trending-up" label={badge} />}

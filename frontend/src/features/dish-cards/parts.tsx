@@ -23,14 +23,15 @@ interface PriceProps {
   currency: string;
   portion: Portion;
   variant?: TextVariant;
-  alignment?: 'flex-start' | 'flex-end';
+  /** The portion goes above the figure, aligned to its start or end, or before it on one line. */
+  layout?: 'start' | 'end' | 'inline';
 }
 
-export function Price({ price, currency, portion, variant = 'heading', alignment = 'flex-end' }: PriceProps) {
+export function Price({ price, currency, portion, variant = 'heading', layout = 'inline' }: PriceProps) {
   const language = useLanguage();
   if (price === null) return null;
   return (
-    <View style={{ alignItems: alignment }}>
+    <View style={styles[layout]}>
       {portion !== 'full' && <Text variant="small">{PORTION_LABELS[portion][language]}</Text>}
       <Text variant={variant} color="figure">
         {formatPrice(price, currency, language)}
@@ -39,7 +40,7 @@ export function Price({ price, currency, portion, variant = 'heading', alignment
   );
 }
 
-export function MedianPrice({ dish, ...props }: { dish: Dish } & Pick<PriceProps, 'variant' | 'alignment'>) {
+export function MedianPrice({ dish, ...props }: { dish: Dish } & Pick<PriceProps, 'variant' | 'layout'>) {
   return <Price price={dish.medianPrice} currency={dish.currency} portion={dish.portion} {...props} />;
 }
 
@@ -93,6 +94,9 @@ export function FollowedVerdict({ dish }: { dish: Dish }) {
 }
 
 const styles = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
+  inline: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   placeLine: { flexDirection: 'row', flexShrink: 1 },
   unshrinkable: { flexShrink: 0 },
 });

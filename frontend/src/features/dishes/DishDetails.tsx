@@ -1,11 +1,13 @@
 import { endpoints, type Dish } from '@platazo/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { Column } from '../../components/Layout';
+import { Column, useContentWidth } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeading } from '../../components/SectionHeading';
 import { usePagedQuery } from '../../data/queries/usePagedQuery';
 import { ReviewRow } from '../reviews/ReviewRow';
+import { DishHeader } from './DishHeader';
 import { DishHero } from './DishHero';
 import { DishSummary } from './DishSummary';
 import { SimilarDishes } from './SimilarDishes';
@@ -16,33 +18,43 @@ const REVIEWS_BEFORE_SHELF = 4;
 export function DishDetails({ dish, onRefresh }: { dish: Dish; onRefresh: () => unknown }) {
   const { t } = useTranslation();
   const reviews = usePagedQuery(endpoints.listDishReviews, { params: { id: dish.id }, query: {} });
+  const photoHeight = useContentWidth();
+  const [isPastPhoto, setIsPastPhoto] = useState(false);
   const shelfIndex = Math.min(REVIEWS_BEFORE_SHELF, reviews.items?.length ?? 0) - 1;
   return (
-    <PagedList
-      query={reviews}
-      skeleton="rows"
-      initialNumToRender={2}
-      onRefresh={onRefresh}
-      noticePosition="below-header"
-      header={
-        <>
-          <DishHero dish={dish} reviews={reviews.items} />
-          <DishSummary dish={dish} />
-          <SectionHeading
-            title={t('dish.reviewCount', { count: dish.reviewCount })}
-            note={dish.followedVerdictCount > 0 ? t('dish.followedFirst') : undefined}
+    <>
+      <DishHeader dish={dish} isSolid={isPastPhoto} />
+      <PagedList
+        onScroll={({ nativeEvent }) => setIsPastPhoto(nativeEvent.contentOffset.y > photoHeight / 2)}
+        query={reviews}
+        skeleton="rows"
+        initialNumToRender={2}
+        onRefresh={onRefresh}
+        noticePosition="below-header"
+        header={
+          <>
+            <DishHero dish={dish} reviews={reviews.items} />
+            <DishSummary dish={dish} />
+            <SectionHeading
+              title={t('dish.reviewCount', { count: dish.reviewCount })}
+              note={dish.followedVerdictCount > 0 ? t('dish.followedFirst') : undefined}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="camera-outline"
+            title={t('dish.noReviews')}
+            message={t('dish.noReviewsMessage')}
           />
-        </>
-      }
-      empty={
-        <EmptyState icon="camera-outline" title={t('dish.noReviews')} message={t('dish.noReviewsMessage')} />
-      }
-      renderItem={({ item, index }) => (
-        <Column gap="md">
-          <ReviewRow review={item} />
-          {index === shelfIndex && <SimilarDishes dishId={dish.id} />}
-        </Column>
-      )}
-    />
+        }
+        renderItem={({ item, index }) => (
+          <Column gap="md">
+            <ReviewRow review={item} />
+            {index === shelfIndex && <SimilarDishes dishId={dish.id} />}
+          </Column>
+        )}
+      />
+    </>
   );
 }

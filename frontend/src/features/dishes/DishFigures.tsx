@@ -37,7 +37,7 @@ export function DishFigures({ dish }: { dish: Dish }) {
     <Panel>
       <Row wrap gap="md">
         <Column>
-          <MedianPrice dish={dish} variant="title" alignment="flex-start" />
+          <MedianPrice dish={dish} variant="title" layout="start" />
           {priceRange && priceRange.min !== priceRange.max && (
             <Text variant="caption">{`${formatPrice(priceRange.min, currency, language)} – ${formatPrice(priceRange.max, currency, language)}`}</Text>
           )}
@@ -51,10 +51,14 @@ export function DishFigures({ dish }: { dish: Dish }) {
           ))}
         </Column>
       </Row>
-      <Text variant="caption">
-        {t('dish.scoreExplanation')}
-        {latestPriceAt && ` ${t('dish.latestPrice', { date: formatDate(latestPriceAt, language) })}`}
-      </Text>
+      <Column>
+        <Text variant="caption">{t('dish.scoreExplanation')}</Text>
+        {latestPriceAt && (
+          <Text variant="caption">
+            {t('dish.latestPrice', { date: formatDate(latestPriceAt, language) })}
+          </Text>
+        )}
+      </Column>
     </Panel>
   );
 }

@@ -2,9 +2,9 @@ import { DIET_TAGS, type DietTag } from '@platazo/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { DietChips } from '../../components/DietChips';
-import { Row, ScrollingRow } from '../../components/Layout';
+import { ScrollingRow } from '../../components/Layout';
 import { SelectChip } from '../../components/SelectChip';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -38,9 +38,9 @@ function DietFilter() {
           footer={<Button label={t('common.done')} onPress={sheet.close} />}
           onClose={sheet.close}
         >
-          <Row wrap>
+          <ChipGroup>
             <DietChips value={diet} onChange={setDiet} />
-          </Row>
+          </ChipGroup>
           <Text variant="caption">{t('diet.advice')}</Text>
         </Sheet>
       )}

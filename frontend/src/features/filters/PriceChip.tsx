@@ -2,8 +2,7 @@ import { parsePrice } from '@platazo/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Layout';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useDisclosure } from '../../components/useDisclosure';
@@ -30,7 +29,7 @@ function PriceForm({ maxPrice, onChange }: PriceChipProps) {
 
   return (
     <>
-      <Row wrap>
+      <ChipGroup>
         <Chip
           label={t('filters.any')}
           isSelected={maxPrice === undefined}
@@ -44,7 +43,7 @@ function PriceForm({ maxPrice, onChange }: PriceChipProps) {
             onPress={() => onChange(limit)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <TextField
         isFigure
         label={t('filters.otherAmount')}

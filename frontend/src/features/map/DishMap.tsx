@@ -63,6 +63,12 @@ export function DishMap({
     onMoveCamera({ center, zoom: MAP_ZOOM.neighborhood });
   });
 
+  // Centering keeps the pin clear of its sheet.
+  function selectPin(pin: MapPin) {
+    setSelectedPin(pin);
+    onMoveCamera({ center: pin, zoom });
+  }
+
   const markers: MapMarker[] = [
     ...(fix ? [{ ...fix, id: 'user', element: <UserDot /> }] : []),
     ...clusters.map((cluster) => ({
@@ -85,7 +91,7 @@ export function DishMap({
             label={pin.placeName}
             photo={pin}
             isSelected={isSelected}
-            onPress={() => setSelectedPin(pin)}
+            onPress={() => selectPin(pin)}
           />
         ),
       };

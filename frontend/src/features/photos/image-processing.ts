@@ -23,7 +23,9 @@ async function encodeJpeg(
 ): Promise<LocalImage> {
   const fullImage = await context.renderAsync();
   const scale = Math.min(1, maxShortSide / Math.min(fullImage.width, fullImage.height));
-  const resizedImage = await context.resize({ width: Math.round(fullImage.width * scale), height: Math.round(fullImage.height * scale) }).renderAsync();
+  const resizedImage = await context
+    .resize({ width: Math.round(fullImage.width * scale), height: Math.round(fullImage.height * scale) })
+    .renderAsync();
   const file = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   // The bitmaps hold native memory that the garbage collector frees late.
   for (const nativeObject of [fullImage, resizedImage, context]) nativeObject.release();

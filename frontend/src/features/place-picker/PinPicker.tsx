@@ -2,9 +2,8 @@ import { computeDistanceKm, type Position } from '@platazo/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { useFeedback } from '../../components/Feedback';
-import { Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -78,10 +77,10 @@ export function PinPicker({ position, error, onChange }: PinPickerProps) {
         </Panel>
       )}
       <Text variant="caption">{map.isAvailable ? t('newPlace.moveMap') : hintWithoutMap}</Text>
-      <Row wrap>
+      <ChipGroup>
         <Chip icon="locate" label={t('area.useMyPosition')} onPress={locateMe.run} />
         {map.isAvailable && <AreaControl />}
-      </Row>
+      </ChipGroup>
       <FieldError message={error} />
     </Section>
   );

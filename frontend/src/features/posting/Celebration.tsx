@@ -10,11 +10,13 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { colors, radius, space } from '../../components/tokens';
 import { VerdictBadge } from '../../components/Verdict';
 import type { PublishResult } from '../../data/store/drafts';
 import { formatDecimal, joinDetails } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useOpenDish } from '../dish-cards/useOpenDish';
 
 const PHOTO_WIDTH = 150;
 const SPARK_COUNT = 14;
@@ -50,10 +52,11 @@ function Sparks() {
 export function Celebration({ result: { review, dish, rankAtPlace } }: { result: PublishResult }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const openDish = useOpenDish(dish.id);
   const playHaptic = useEffectEvent(useHaptics());
   useEffect(() => playHaptic('success'), []);
   return (
-    <Column gap="md">
+    <Column gap="xs">
       <View style={styles.stage}>
         <Sparks />
         <Photo source={review} width={PHOTO_WIDTH} borderRadius={radius.panel} style={styles.photo} />
@@ -64,9 +67,7 @@ export function Celebration({ result: { review, dish, rankAtPlace } }: { result:
       <Text role="heading" variant="title" color="figure" isCentered>
         {t('post.published')}
       </Text>
-      <Text variant="strong" isCentered>
-        {joinDetails(dish.name, dish.place.name)}
-      </Text>
+      <TextButton color="title" label={joinDetails(dish.name, dish.place.name)} onPress={openDish} />
       {dish.reviewCount === 1 && (
         <Text color="secondary" isCentered>
           {t('post.firstReview')}
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
   spark: { position: 'absolute' },
   photo: { borderWidth: 2, borderColor: colors.figure },
   verdict: { marginTop: -space.md },
-  figures: { alignItems: 'stretch' },
+  figures: { marginTop: space.xs, alignItems: 'stretch' },
 });

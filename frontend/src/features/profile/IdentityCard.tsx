@@ -1,5 +1,6 @@
 import type { Profile } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
@@ -16,10 +17,10 @@ export function IdentityCard({ profile, isOwn }: { profile: Profile; isOwn: bool
   const { id, reviewCount, followerCount, followingCount } = profile;
   return (
     <Panel>
-      <Row gap="md">
+      <Row wrap gap="md">
         <Avatar user={profile} size="large" />
-        <Column fill gap="xs">
-          <Text variant="name" numberOfLines={2}>
+        <Column gap="xs" style={styles.names}>
+          <Text variant="name" numberOfLines={3}>
             {profile.displayName}
           </Text>
           <Text variant="caption" color="gold" numberOfLines={1}>{`@${profile.handle}`}</Text>
@@ -29,15 +30,17 @@ export function IdentityCard({ profile, isOwn }: { profile: Profile; isOwn: bool
             </Row>
           )}
         </Column>
-        {isOwn ? (
-          <Chip
-            label={t('common.edit')}
-            aria-label={t('profile.edit')}
-            onPress={() => navigation.openPage('EditProfile')}
-          />
-        ) : (
-          <FollowButton user={profile} />
-        )}
+        <Column style={styles.action}>
+          {isOwn ? (
+            <Chip
+              label={t('common.edit')}
+              aria-label={t('profile.edit')}
+              onPress={() => navigation.openPage('EditProfile')}
+            />
+          ) : (
+            <FollowButton user={profile} />
+          )}
+        </Column>
       </Row>
       {profile.bio !== '' && <Text>{profile.bio}</Text>}
       <Row>
@@ -56,3 +59,6 @@ export function IdentityCard({ profile, isOwn }: { profile: Profile; isOwn: bool
     </Panel>
   );
 }
+
+// On a narrow phone the button wraps onto a line of its own and fills it.
+const styles = StyleSheet.create({ names: { flexGrow: 100, flexBasis: 135 }, action: { flexGrow: 1 } });

@@ -14,10 +14,9 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { DietChips } from '../../components/DietChips';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SelectChip } from '../../components/SelectChip';
 import { Text } from '../../components/Text';
@@ -55,7 +54,7 @@ export function OptionalFields({
         error={errors.note}
         onChangeText={(note) => onChange({ note })}
       />
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         <SelectChip<Cuisine | null>
           title={t('filters.cuisine')}
           options={CUISINES.map((value) => ({ value, label: CUISINE_LABELS[value][language] }))}
@@ -70,11 +69,11 @@ export function OptionalFields({
           onChange={(portion) => onChange({ portion })}
         />
         <DietChips value={values.dietTags} onChange={claimTags} />
-      </Row>
+      </ChipGroup>
       {deniableTags.length > 0 && (
         <>
           <Text variant="caption">{t('post.denyHint')}</Text>
-          <Row wrap style={styles.chips}>
+          <ChipGroup>
             {deniableTags.map((tag) => (
               <Chip
                 key={tag}
@@ -84,11 +83,9 @@ export function OptionalFields({
                 onPress={() => toggleDenial(tag)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </>
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -2,8 +2,8 @@ import { CURRENCIES, formatPrice, parsePrice, type Dish } from '@platazo/contrac
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { Column, Row } from '../../components/Layout';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Column } from '../../components/Layout';
 import { OptionList } from '../../components/OptionSheet';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -85,7 +85,7 @@ export function PriceField({
         onChangeText={(priceText) => onChange({ priceText })}
       />
       {parsedPrice.status === 'ambiguous' && (
-        <Row wrap>
+        <ChipGroup>
           <Text variant="caption">{t('post.didYouMean')}</Text>
           {parsedPrice.candidates.map((price) => (
             <Chip
@@ -94,7 +94,7 @@ export function PriceField({
               onPress={() => onChange({ priceText: formatAmount(price, language) })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       {currencySheet.isOpen && (
         <Sheet isTall title={t('post.currency')} onClose={currencySheet.close}>

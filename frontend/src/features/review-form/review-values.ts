@@ -83,6 +83,7 @@ export function validateReviewValues(
   const price = parsePrice(values.priceText);
   if (!hasPhoto) errors.mediaId = t('post.photoRequired');
   if (!values.place) errors.place = t('post.placeRequired');
+  if (values.dishName.trim() === '') errors.dishName = t('post.dishRequired');
   if (!values.verdict) errors.verdict = t('post.verdictRequired');
   if (price.status !== 'valid') errors.priceText = t(`priceError.${price.status}`);
   return errors;

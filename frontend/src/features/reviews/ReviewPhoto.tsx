@@ -84,7 +84,7 @@ export function ReviewPhoto({ review, label, onPress }: ReviewPhotoProps) {
             </Touchable>
           </Column>
           <View style={styles.price}>
-            <Price {...review} variant="title" />
+            <Price {...review} variant="title" layout="end" />
           </View>
         </Row>
       </PhotoScrim>

@@ -1,8 +1,8 @@
 import type { Account, DietTag } from '@platazo/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/Chip';
 import { DietChips } from '../../components/DietChips';
-import { Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -32,9 +32,9 @@ export function DietPreferences({ account }: { account: Account }) {
   return (
     <Section title={t('settings.diet')}>
       <Panel>
-        <Row wrap>
+        <ChipGroup>
           <DietChips value={save.isPending ? requestedTags : account.dietPrefs} onChange={changeTags} />
-        </Row>
+        </ChipGroup>
         <Text variant="caption">{t('settings.dietHint')}</Text>
       </Panel>
     </Section>

@@ -67,6 +67,7 @@ export function CodeStep({ contact, onChangeContact }: { contact: Contact; onCha
         label={t('signIn.code')}
         isFigure
         autoFocus
+        placeholder={'·'.repeat(SIGN_IN_CODE.digitCount)}
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={form.submitForm}

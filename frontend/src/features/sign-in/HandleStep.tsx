@@ -1,7 +1,8 @@
 import { endpoints, type DietTag } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/Chip';
 import { DietChips } from '../../components/DietChips';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { CheckRow } from '../../components/MenuRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -44,9 +45,9 @@ export function HandleStep() {
       />
       <Column gap="xs">
         <SectionHeading title={t('settings.diet')} note={t('common.optional')} />
-        <Row wrap>
+        <ChipGroup>
           <DietChips value={form.values.dietPrefs} onChange={(tags) => form.setValues({ dietPrefs: tags })} />
-        </Row>
+        </ChipGroup>
         <Text variant="caption">{t('settings.dietHint')}</Text>
       </Column>
       <Column>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Page, PageScroll } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { Text } from '../../components/Text';
+import { space } from '../../components/tokens';
 
 interface SignInStepProps {
   title: string;
@@ -15,9 +17,11 @@ interface SignInStepProps {
 export function SignInStep({ title, message, submitButton, children }: SignInStepProps) {
   return (
     <Page footer={<Button {...submitButton} />}>
-      <PageHeader title={<Logo />} />
+      <PageHeader>
+        <Logo />
+      </PageHeader>
       <PageScroll>
-        <Text role="heading" variant="lead">
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         <Text color="secondary">{message}</Text>
@@ -26,3 +30,5 @@ export function SignInStep({ title, message, submitButton, children }: SignInSte
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginTop: space.lg } });
