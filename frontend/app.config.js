@@ -5,15 +5,27 @@ const BACKGROUND_COLOR = '#070405';
 
 function readApiUrl() {
   const value = process.env.PLATAZO_API_URL ?? '';
-  if (!URL.canParse(value))
+  const url = URL.canParse(value) ? new URL(value) : null;
+  if (!url || !['http:', 'https:'].includes(url.protocol) || url.href !== `${url.origin}/`) {
     throw new Error(
-      `PLATAZO_API_URL must be the server's address, such as https://platazo.example; got "${value}".`,
+      `PLATAZO_API_URL must be the server's address without a path, such as https://platazo.example; got "${value}".`,
     );
-  const url = new URL(value);
+  }
+  // Expo CLI sets NODE_ENV when it bundles a release build.
   if (process.env.NODE_ENV === 'production' && url.protocol !== 'https:') {
     throw new Error(`PLATAZO_API_URL must use HTTPS in a release build; got "${value}".`);
   }
   return url;
+}
+
+function readMapboxToken() {
+  const token = process.env.PLATAZO_MAPBOX_TOKEN?.trim() ?? '';
+  if (token !== '' && !token.startsWith('pk.')) {
+    throw new Error(
+      'PLATAZO_MAPBOX_TOKEN must be a public token ("pk."), because it is readable in the app.',
+    );
+  }
+  return token;
 }
 
 module.exports = () => {
@@ -32,7 +44,7 @@ module.exports = () => {
     icon: './assets/icon.png',
     locales: { en: './locales/en.json', es: './locales/es.json' },
     experiments: { reactCompiler: true },
-    extra: { apiUrl: apiUrl.origin, mapboxToken: process.env.PLATAZO_MAPBOX_TOKEN ?? '' },
+    extra: { apiUrl: apiUrl.origin, mapboxToken: readMapboxToken() },
     ios: {
       bundleIdentifier: appId,
       associatedDomains: hasAppLinks ? [`applinks:${apiUrl.host}`] : undefined,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { MapCamera, MapRegion, MapViewProps } from '../device';
 
 const CAMERA_ANIMATION_MS = 450;
+const CAMERA_DEBOUNCE_MS = 200;
 
 const convertToCameraStop = ({ center, zoom }: MapCamera) => ({
   centerCoordinate: [center.lng, center.lat],
@@ -19,7 +20,11 @@ function convertToRegion({ properties: { center, zoom, bounds } }: MapState): Ma
 
 function MapboxView({ camera, markers, isStatic, onLoad, onRegionChange }: MapViewProps) {
   const cameraRef = useRef<Camera>(null);
+  const regionTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasLoaded = useRef(false);
   const [initialCamera] = useState(camera);
+
+  useEffect(() => () => clearTimeout(regionTimer.current), []);
 
   useEffect(() => {
     if (camera === initialCamera) return;
@@ -29,6 +34,24 @@ function MapboxView({ camera, markers, isStatic, onLoad, onRegionChange }: MapVi
       animationDuration: CAMERA_ANIMATION_MS,
     });
   }, [camera, initialCamera]);
+
+  function handleLoad() {
+    hasLoaded.current = true;
+    onLoad();
+  }
+
+  function reportRegion(state: MapState) {
+    clearTimeout(regionTimer.current);
+    onRegionChange?.(convertToRegion(state));
+  }
+
+  // The idle event waits for every tile, so on a weak connection it comes long after the movement.
+  function scheduleRegionReport(state: MapState) {
+    // Earlier events can describe the style's default camera.
+    if (!hasLoaded.current) return;
+    clearTimeout(regionTimer.current);
+    regionTimer.current = setTimeout(() => reportRegion(state), CAMERA_DEBOUNCE_MS);
+  }
 
   // The logo and the attribution button stay: Mapbox's terms require both.
   return (
@@ -44,8 +67,9 @@ function MapboxView({ camera, markers, isStatic, onLoad, onRegionChange }: MapVi
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
       requestDisallowInterceptTouchEvent={!isStatic}
-      onDidFinishLoadingMap={onLoad}
-      onMapIdle={(state) => onRegionChange?.(convertToRegion(state))}
+      onDidFinishLoadingMap={handleLoad}
+      onCameraChanged={scheduleRegionReport}
+      onMapIdle={reportRegion}
     >
       <Camera ref={cameraRef} defaultSettings={convertToCameraStop(initialCamera)} />
       {markers.map((marker) => (

@@ -24,6 +24,12 @@ export const deviceLocation: LocationSource = {
     const location = await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MAX_AGE_MS });
     return location && convertToFix(location);
   },
-  getCurrentFix: async () =>
-    convertToFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  async getCurrentFix() {
+    const location = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Closing Android's accuracy dialog returns the app to the foreground, which would request it again.
+      mayShowUserSettingsDialog: false,
+    });
+    return convertToFix(location);
+  },
 };

@@ -37,7 +37,6 @@ export const systemShareSheet: ShareSheet = {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
     file.write(json);
-    await Share.share({ url: file.uri });
-    file.delete();
+    await Share.share({ url: file.uri }).finally(() => file.delete());
   },
 };
