@@ -1,4 +1,5 @@
 import Mapbox, { Camera, MapView, MarkerView, type MapState } from '@rnmapbox/maps';
+import once from 'lodash/once';
 import { use, useEffect, useRef, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MapCamera, MapRegion, MapViewProps } from '../device';
@@ -88,9 +89,12 @@ function MapboxView({ camera, markers, isStatic, onLoad, onRegionChange }: MapVi
 
 /** Returns a map that suspends until the token is set, because Android crashes on a map without one. */
 export function createMapboxView(accessToken: string): ComponentType<MapViewProps> {
-  const initialization = Mapbox.setAccessToken(accessToken).then(() => Mapbox.setTelemetryEnabled(false));
+  // Deferred to the first map, because on Android setTelemetryEnabled builds a map view and would delay startup.
+  const initializeMapbox = once(() =>
+    Mapbox.setAccessToken(accessToken).then(() => Mapbox.setTelemetryEnabled(false)),
+  );
   return function InitializedMapboxView(props) {
-    use(initialization);
+    use(initializeMapbox());
     return <MapboxView {...props} />;
   };
 }
