@@ -32,6 +32,9 @@ const searchWordArbitrary = fc.constantFrom(
   ...Object.keys({ ...CUISINE_WORDS, ...DIET_WORDS, ...CORRECTIONS }),
 );
 
+/** Texts that a third or more of the dishes match. */
+export const broadTextArbitrary = fc.constantFrom('', 'p', 'l', 'lemon', 'pulpo', 'italiana', 'otcopus');
+
 export const searchTextArbitrary = fc.oneof(
   fc.constant(''),
   searchWordArbitrary,

@@ -14,7 +14,7 @@ export interface CellRange extends Bounds {
   lastId: number;
 }
 
-export interface NearbyCell {
+interface NearbyCell {
   id: number;
   /** No point of the cell is nearer to the center than this. */
   minDistanceKm: number;
