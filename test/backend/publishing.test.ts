@@ -179,6 +179,13 @@ describe('one review for each member and dish', () => {
     });
   });
 
+  test('repeating a request that has no id answers already_reviewed', async () => {
+    const body = await author.buildReviewBody();
+    await author.post('/reviews', body);
+
+    await expect(author.post('/reviews', body)).rejects.toThrow('already_reviewed');
+  });
+
   test('replacing makes a new review without the likes of the first', async () => {
     const { review, dish } = await author.publishReview();
     await otherMember.put(`/reviews/${review.id}/like`);

@@ -24,13 +24,13 @@ async function deleteWithTombstone(
   await transaction.insertInto('deleted_reviews').values({ id: reviewId, author_id: authorId }).execute();
 }
 
-/** Enforces one review per author and dish: deletes the earlier one if `replace` is set, and fails otherwise. */
-async function resolveEarlierReview(
+/** Returns the id of the author's earlier review of the dish, if any. Fails on one unless `replace` is set. */
+async function findReviewToReplace(
   transaction: Transaction,
   authorId: string,
   dishId: string,
   replace = false,
-): Promise<void> {
+): Promise<string | undefined> {
   const earlierReview = await transaction
     .selectFrom('reviews')
     .select('id')
@@ -38,9 +38,8 @@ async function resolveEarlierReview(
     .where('author_id', '=', authorId)
     .where('is_superseded', '=', false)
     .executeTakeFirst();
-  if (!earlierReview) return;
-  if (!replace) throw new ApiError('already_reviewed', { reviewId: earlierReview.id });
-  await deleteWithTombstone(transaction, authorId, earlierReview.id);
+  if (earlierReview && !replace) throw new ApiError('already_reviewed', { reviewId: earlierReview.id });
+  return earlierReview?.id;
 }
 
 /** Returns the author of the review or tombstone with this id. */
@@ -84,8 +83,9 @@ export async function publishReview(context: AppContext, author: Author, review:
     if (idOwner) throw new ApiError('id_conflict');
 
     const dishColumns = await findOrCreateDish(transaction, author.id, review);
+    const replacedId = await findReviewToReplace(transaction, author.id, dishColumns.dish_id, review.replace);
     await attachMedia(transaction, author.id, review.mediaId);
-    await resolveEarlierReview(transaction, author.id, dishColumns.dish_id, review.replace);
+    if (replacedId) await deleteWithTombstone(transaction, author.id, replacedId);
     await transaction
       .insertInto('reviews')
       .values({
@@ -173,8 +173,10 @@ export async function updateReview(
     if (!hasChanges(review, columns)) return;
 
     if (mediaId !== review.media_id) await attachMedia(transaction, author.id, mediaId);
-    if (columns.dish_id !== review.dish_id)
-      await resolveEarlierReview(transaction, author.id, columns.dish_id, changes.replace);
+    if (columns.dish_id !== review.dish_id) {
+      const replacedId = await findReviewToReplace(transaction, author.id, columns.dish_id, changes.replace);
+      if (replacedId) await deleteWithTombstone(transaction, author.id, replacedId);
+    }
     await transaction
       .updateTable('reviews')
       .set({ ...columns, edited_at: sql`clock_timestamp()` })
