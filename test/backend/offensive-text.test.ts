@@ -21,6 +21,7 @@ test.each([
   ['bio', 'PATCH', '/me', {}],
   ['name', 'POST', '/places', MADRID],
   ['address', 'POST', '/places', { name: 'Casa Pepe', ...MADRID }],
+  ['postalCode', 'POST', '/places', { name: 'Casa Pepe', ...MADRID }],
   ['city', 'POST', '/places', { name: 'Casa Pepe', ...MADRID }],
   ['title', 'POST', '/lists', { visibility: 'public' }],
   ['description', 'POST', '/lists', { title: 'Tapas', visibility: 'public' }],

@@ -9,6 +9,7 @@ const PUBLIC_TEXT_FIELDS = new Set([
   'bio',
   'name',
   'address',
+  'postalCode',
   'city',
   'dishName',
   'note',
