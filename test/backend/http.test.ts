@@ -50,12 +50,28 @@ describe('request bodies', () => {
     expect((await sendRawBody('bio=x', 'application/x-www-form-urlencoded')).status).toBe(415);
   });
 
-  test('a JSON content type with no body is accepted where no body is needed', async () => {
-    const member = await server.createMember();
-    const response = await member.send('DELETE', '/auth/session', undefined, {
-      'content-type': 'application/json',
-    });
-    expect(response.status).toBe(204);
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    '%s with no body is accepted where no body is needed',
+    async (contentType) => {
+      const [follower, followee] = await Promise.all([server.createMember(), server.createMember()]);
+      const response = await follower.send('PUT', `/users/${followee.id}/follow`, undefined, {
+        'content-type': contentType,
+      });
+      expect(response.status).toBe(204);
+    },
+  );
+});
+
+describe('empty query parameters', () => {
+  test.each([
+    '/dishes/search?lat=40&lng=-3&q=&radius=&cuisine=&diet=&verdict=&cursor=&limit=',
+    '/feed/community?lat&lng',
+  ])('count as unset in %s', async (path) => {
+    expect(await server.guest.get(path)).toMatchObject({ items: [], nextCursor: null });
+  });
+
+  test('are refused where a value is required', async () => {
+    expect((await server.guest.send('GET', '/dishes/search?lat=&lng=')).status).toBe(400);
   });
 });
 

@@ -224,6 +224,15 @@ describe('with SMS', () => {
   });
 });
 
+test.each([{ email: 'Cook+Tapas@Example.test' }, { phone: '+34 600 555 123' }])(
+  'the dev inbox finds %j when its "+" is not escaped',
+  async (contact) => {
+    await server.guest.post('/auth/code', contact);
+    const { items } = await server.guest.get(`/dev/inbox?to=${contact.email ?? contact.phone}`);
+    expect(items).toHaveLength(1);
+  },
+);
+
 describe('without SMS', () => {
   const mailOnlyServer = useTestServer({ adapters: { smsSender: null } });
 

@@ -3,6 +3,10 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
 import { ApiError } from '../errors';
 
+function omitEmptyParameters(query: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Parses, validates and serializes JSON with the contract's Zod schemas. */
 export function registerJsonHandling(app: FastifyInstance): void {
   // Many clients send a JSON content type on calls that have no body, which Fastify's parser rejects.
@@ -15,9 +19,15 @@ export function registerJsonHandling(app: FastifyInstance): void {
     else void parseJson(request, body.toString(), done);
   });
 
+  // Axios in Node, and curl, send a form content type with an empty body.
+  app.addContentTypeParser('*', ({ headers }, _payload, done) => {
+    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+    done(hasBody ? new ApiError('unsupported_content_type') : null);
+  });
+
   // The ZodError is passed on whole, because the error handler localizes its issues.
-  app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
+  app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input) => {
+    const result = schema.safeParse(httpPart === 'querystring' ? omitEmptyParameters(input) : input);
     return result.success ? { value: result.data } : { error: result.error };
   });
 
