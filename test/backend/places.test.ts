@@ -258,13 +258,16 @@ describe('searching among thousands of places', () => {
     await denseServer.query(`
       insert into places (name, lat, lng, cell)
       select case when index <= 3500 then 'Cercano ' else 'Lejano ' end || index, index / 1000.0, 0, 0
-      from generate_series(6000, 1, -1) as index`);
+      from generate_series(6000, 1, -1) as index
+      union all select 'Taberna ' || index, index / 10.0, 0, 0 from generate_series(1, 30) as index`);
   });
 
   test.each([
     ['cercano', 'Cercano', 1],
     ['lejano', 'Lejano', 3501],
+    ['ce', 'Cercano', 1],
     ['le', 'Lejano', 3501],
+    ['taberna', 'Taberna', 1],
   ])('"%s" gives the nearest twenty matches', async (q, name, firstIndex) => {
     const expectedNames = Array.from({ length: 20 }, (_value, offset) => `${name} ${firstIndex + offset}`);
 

@@ -33,6 +33,10 @@ export function isShortPrefix(word: string): boolean {
   return word.length < 3;
 }
 
+export function isVenuePrefix(word: string): boolean {
+  return [...VENUE_TOKENS].some((token) => token.startsWith(stemWord(word)));
+}
+
 /** Returns a tsquery that needs every word, as a prefix or in the singular. Words hold no tsquery syntax. */
 export function buildPrefixQuery(words: string[]): string {
   return words

@@ -2,23 +2,32 @@ import { computeDistanceKm, type Place, type Position } from '@platazo/contract'
 import { sql } from 'kysely';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { PLACE_JSON } from '../../db/places';
-import { buildPrefixQuery, dropVenueWords, dropWords, isShortPrefix, listSearchWords } from './names';
+import {
+  buildPrefixQuery,
+  dropVenueWords,
+  dropWords,
+  isShortPrefix,
+  isVenuePrefix,
+  listSearchWords,
+} from './names';
 
 const RESULT_COUNT = 20;
 // Sorting this many matches costs about as much as scanning for a full result among 100,000 places.
 const MAX_SORTED_MATCHES = 1500;
-const MAX_SCANNED_PLACES = 3000;
+const SHORT_SCAN_LENGTH = 400;
+const LONG_SCAN_LENGTH = 3000;
 
 const POPULARITY_ORDER = sql`dish_count desc, id`;
 
 const selectWordQuery = (words: string[]) =>
   sql`(select to_tsquery('place_name', ${buildPrefixQuery(words)}))`;
 
-/** Reads places from an index in result order and keeps those with `words`. Fast for common words. */
+/** Reads `scanLength` places from an index in result order and keeps those with `words`. Fast for common words. */
 async function scanPlaces(
   connection: Connection,
   words: string[],
   position: Position | null,
+  scanLength: number,
 ): Promise<Place[]> {
   const order = position
     ? sql`build_earth_point(lat, lng) <-> build_earth_point(${position.lat}, ${position.lng})`
@@ -29,7 +38,7 @@ async function scanPlaces(
     sql<{ place: Place }>`
     select ${PLACE_JSON} as place
     from (
-      select * from places where not is_hidden order by ${order} limit (select ${sql.lit(MAX_SCANNED_PLACES)})
+      select * from places where not is_hidden order by ${order} limit (select ${sql.lit(scanLength)})
     ) as places
     ${words.length > 0 ? sql`where name_words @@ ${selectWordQuery(words)}` : sql``}
     limit ${sql.lit(RESULT_COUNT)}`,
@@ -64,17 +73,21 @@ async function sortMatches(
 }
 
 async function findPlacesByWords(connection: Connection, words: string[], position: Position | null) {
-  if (!words.every(isShortPrefix)) {
-    const { places, isComplete } = await sortMatches(connection, words, position, MAX_SORTED_MATCHES);
-    if (isComplete) return places;
+  if (words.every((word) => isShortPrefix(word) || isVenuePrefix(word))) {
+    const firstMatches = await scanPlaces(connection, words, position, SHORT_SCAN_LENGTH);
+    // After one or two letters the user is still typing, so a partial result is enough.
+    const minResultCount = words.every(isShortPrefix) ? 1 : RESULT_COUNT;
+    if (firstMatches.length >= minResultCount) return firstMatches;
   }
-  const scannedPlaces = await scanPlaces(connection, words, position);
+  const { places, isComplete } = await sortMatches(connection, words, position, MAX_SORTED_MATCHES);
+  if (isComplete) return places;
+  const scannedPlaces = await scanPlaces(connection, words, position, LONG_SCAN_LENGTH);
   if (scannedPlaces.length === RESULT_COUNT) return scannedPlaces;
   return (await sortMatches(connection, words, position, null)).places;
 }
 
 async function findPlaces(connection: Connection, text: string, position: Position | null): Promise<Place[]> {
-  if (text === '') return scanPlaces(connection, [], position);
+  if (text === '') return scanPlaces(connection, [], position, RESULT_COUNT);
   const words = listSearchWords(text);
   if (words.length === 0) return [];
   const places = await findPlacesByWords(connection, words, position);
