@@ -1,4 +1,5 @@
 import type { Position } from '@platazo/contract';
+import { readBatches } from '../batches';
 import { runTransaction, type Database, type Transaction } from '../db/connection';
 import { findPositionProblems } from './position-check';
 import { assertIntactEncoding, InvalidRowError } from './row-validation';
@@ -22,15 +23,6 @@ interface Importer<Value, Item> {
   /** Returns one outcome for each of `items`, in order. */
   saveItems(transaction: Transaction, items: Item[]): Promise<RowOutcome[]>;
   expectedFormat: string;
-}
-
-async function* readBatches<Row>(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
-  const batch: Row[] = [];
-  for await (const row of rows) {
-    batch.push(row);
-    if (batch.length === BATCH_SIZE) yield batch.splice(0);
-  }
-  if (batch.length > 0) yield batch;
 }
 
 /** Prints skipped rows to stdout and progress to stderr. */
@@ -74,7 +66,7 @@ export async function runImport<Value, Item extends Position & { name: string }>
     });
   }
 
-  async function dropMisplacedRows(rows: InputRow<Item>[]): Promise<InputRow<Item>[]> {
+  async function skipInvalidPositions(rows: InputRow<Item>[]): Promise<InputRow<Item>[]> {
     const problems = await findPositionProblems(
       db,
       rows.map((row) => row.value),
@@ -87,8 +79,8 @@ export async function runImport<Value, Item extends Position & { name: string }>
   }
 
   let validRowCount = 0;
-  for await (const batch of readBatches(importer.rows)) {
-    const rows = await dropMisplacedRows(parseRows(batch));
+  for await (const batch of readBatches(importer.rows, BATCH_SIZE)) {
+    const rows = await skipInvalidPositions(parseRows(batch));
     const items = rows.map((row) => row.value);
     const outcomes = await runTransaction(db, (transaction) => importer.saveItems(transaction, items));
     outcomes.forEach((outcome, index) => recordOutcome(rows[index]?.location ?? '', outcome));
