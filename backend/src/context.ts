@@ -40,7 +40,7 @@ export interface Adapters {
   translator: Translator;
 }
 
-export interface AppLinkSettings {
+interface AppLinkSettings {
   /** `TEAMID.bundle.identifier` */
   appleAppId?: string;
   androidPackage?: string;

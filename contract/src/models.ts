@@ -5,7 +5,6 @@ import { cuisineField, dietTagField, languageField, portionField, verdictField }
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
 export const photoSchema = z.object({ photoUrl: z.string(), photoThumbhash: z.string() });
-export type Photo = z.infer<typeof photoSchema>;
 
 export const userSummarySchema = z.object({
   id: z.string(),

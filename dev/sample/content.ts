@@ -24,7 +24,7 @@ function readTable<Shape extends z.ZodRawShape>(fileName: string, columns: Shape
   return z.array(z.strictObject(columns)).parse(rows);
 }
 
-export function getByKey<Row extends { key: string }>(rows: Row[], key: string): Row {
+function getByKey<Row extends { key: string }>(rows: Row[], key: string): Row {
   const row = rows.find((candidate) => candidate.key === key);
   if (!row) throw new Error(`The sample data has no row with the key "${key}".`);
   return row;

@@ -1,12 +1,12 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { PUBLIC_ROUTE_OPTIONS } from '@platazo/backend/http/access';
 import type { FastifyInstance } from 'fastify';
 import once from 'lodash/once.js';
 import { PACK_ATTRIBUTION, readPackFeatures } from '../basemap/pack';
 import { buildSchematicFeatures } from '../basemap/schematic';
 import { buildMapStyle } from '../basemap/style';
-import { DEV_ROUTE_OPTIONS } from './route-options';
 
 const FEATURES_PATH = '/dev/map/features.geojson';
 const WORKER_FILE_PATH = createRequire(import.meta.url).resolve('maplibre-gl/dist/maplibre-gl-worker.mjs');
@@ -20,14 +20,14 @@ export function registerMapRoutes(app: FastifyInstance, publicUrl: string, packD
     return Buffer.from(JSON.stringify({ type: 'FeatureCollection', features }));
   });
 
-  app.get('/dev/map/style.json', DEV_ROUTE_OPTIONS, async () =>
+  app.get('/dev/map/style.json', PUBLIC_ROUTE_OPTIONS, async () =>
     buildMapStyle(publicUrl + FEATURES_PATH, hasPackBasemap ? PACK_ATTRIBUTION : ''),
   );
-  app.get(FEATURES_PATH, DEV_ROUTE_OPTIONS, async (_request, reply) => {
+  app.get(FEATURES_PATH, PUBLIC_ROUTE_OPTIONS, async (_request, reply) => {
     const geoJson = await loadGeoJson();
     return reply.type('application/geo+json').send(geoJson);
   });
-  app.get('/dev/map/maplibre-gl-worker.mjs', DEV_ROUTE_OPTIONS, (_request, reply) =>
+  app.get('/dev/map/maplibre-gl-worker.mjs', PUBLIC_ROUTE_OPTIONS, (_request, reply) =>
     reply.type('text/javascript').send(createReadStream(WORKER_FILE_PATH)),
   );
 }

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { hideAsModerator } from '../support/lists';
 import { useTestServer, type TestMember } from '../support/server';
-import { getIds, hideAsNewModerator, insertMembers, readPages } from '../support/social';
+import { getIds, insertMembers, readPages } from '../support/social';
 
 const server = useTestServer();
 let recipient: TestMember;
@@ -51,7 +52,7 @@ describe.each([
   test.each([
     ['undoes it', () => actor.delete(buildPath())],
     ['is blocked', () => recipient.put(`/users/${actor.id}/block`)],
-    ['is hidden', () => hideAsNewModerator(server, 'user', actor.id)],
+    ['is hidden', () => hideAsModerator(server, 'user', actor.id)],
     ['deletes the account', () => actor.delete('/me')],
   ])('disappears when the actor %s', async (_change, applyChange) => {
     await applyChange();
@@ -100,7 +101,7 @@ test('the likes of a deleted review disappear', async () => {
 test('a hidden review shows its notice instead of its likes', async () => {
   await actor.put(`/reviews/${review.id}/like`);
 
-  await hideAsNewModerator(server, 'review', review.id);
+  await hideAsModerator(server, 'review', review.id);
 
   expect(await listGroups()).toMatchObject([
     {

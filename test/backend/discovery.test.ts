@@ -1,8 +1,9 @@
 import { expireDishTrends } from '@platazo/backend/services/feed/trending';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { MADRID } from '../support/client';
+import { hideAsModerator } from '../support/lists';
 import { useTestServer, type TestMember } from '../support/server';
-import { hideAsNewModerator, listIds, publishAtDistance, reviewSameDish } from '../support/social';
+import { listIds, publishAtDistance, reviewSameDish } from '../support/social';
 
 const server = useTestServer();
 let viewer: TestMember;
@@ -52,7 +53,7 @@ describe('trending dishes', () => {
   });
 
   test('a hidden review does not count', async () => {
-    await hideAsNewModerator(server, 'review', review.id);
+    await hideAsModerator(server, 'review', review.id);
 
     expect(await listIds(server.guest, '/discovery/trending', MADRID)).toEqual([]);
   });
@@ -130,7 +131,7 @@ describe('suggested people', () => {
     ['is followed', () => viewer.put(`/users/${author.id}/follow`)],
     ['is blocked', () => viewer.put(`/users/${author.id}/block`)],
     ['blocks the viewer', () => author.put(`/users/${viewer.id}/block`)],
-    ['is hidden', () => hideAsNewModerator(server, 'user', author.id)],
+    ['is hidden', () => hideAsModerator(server, 'user', author.id)],
   ])('a user who %s is not suggested', async (_state, excludeAuthor) => {
     const followee = await server.createMember();
     await viewer.put(`/users/${followee.id}/follow`);

@@ -3,15 +3,9 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { MADRID, moveNorth } from '../support/client';
 import { publishWithoutUpload } from '../support/search';
+import { hideAsModerator } from '../support/lists';
 import { useTestServer, type TestMember } from '../support/server';
-import {
-  getIds,
-  hideAsNewModerator,
-  insertMembers,
-  listIds,
-  publishAtDistance,
-  readPages,
-} from '../support/social';
+import { getIds, insertMembers, listIds, publishAtDistance, readPages } from '../support/social';
 
 const server = useTestServer();
 let viewer: TestMember;
@@ -171,7 +165,7 @@ describe.each(['/feed/following', '/feed/community', '/users/:author/reviews'])(
     const older = await author.publishReview();
     const newer = await author.publishReview();
 
-    await hideAsNewModerator(server, 'review', newer.review.id);
+    await hideAsModerator(server, 'review', newer.review.id);
 
     expect(await listIds(viewer, buildPath(), { ...MADRID, limit: 1 })).toEqual([older.review.id]);
   });

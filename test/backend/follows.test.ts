@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { hideAsModerator } from '../support/lists';
 import { useTestServer, type TestMember } from '../support/server';
-import { getIds, hideAsNewModerator, listIds, readPages, reviewSameDish } from '../support/social';
+import { getIds, listIds, readPages, reviewSameDish } from '../support/social';
 
 const server = useTestServer();
 let viewer: TestMember;
@@ -58,7 +59,7 @@ describe('following', () => {
   test('a hidden follower is not listed', async () => {
     await viewer.put(`/users/${author.id}/follow`);
 
-    await hideAsNewModerator(server, 'user', viewer.id);
+    await hideAsModerator(server, 'user', viewer.id);
 
     expect(await listIds(server.guest, `/users/${author.id}/followers`)).toEqual([]);
   });
@@ -101,7 +102,7 @@ describe('profiles', () => {
     ['GET', '/shared-dishes'],
     ['PUT', '/follow'],
   ])('%s /users/:id%s answers 404 for a hidden user', async (method, suffix) => {
-    await hideAsNewModerator(server, 'user', author.id);
+    await hideAsModerator(server, 'user', author.id);
 
     expect((await viewer.send(method, `/users/${author.id}${suffix}`)).status).toBe(404);
   });
@@ -139,7 +140,7 @@ describe('likes', () => {
   });
 
   test('liking a hidden review answers 404', async () => {
-    await hideAsNewModerator(server, 'review', reviewId);
+    await hideAsModerator(server, 'review', reviewId);
 
     expect((await viewer.send('PUT', `/reviews/${reviewId}/like`)).status).toBe(404);
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { useTestServer, type TestMember } from '../support/server';
+import { listIds } from '../support/social';
 import { createDishes, createList, hideAsModerator } from '../support/lists';
 
 const server = useTestServer();
@@ -10,8 +11,6 @@ let reader: TestMember;
 beforeEach(async () => {
   [owner, reader] = await Promise.all([server.createMember(), server.createMember()]);
 });
-
-const getIds = (page: any) => page.items.map((item: any) => item.id);
 
 describe('creating', () => {
   test('a new list is private and empty', async () => {
@@ -25,7 +24,7 @@ describe('creating', () => {
 
     await Promise.all([owner.post('/lists', body), owner.post('/lists', body), owner.post('/lists', body)]);
 
-    expect(getIds(await owner.get('/me/lists'))).toEqual([body.id]);
+    expect(await listIds(owner, '/me/lists')).toEqual([body.id]);
   });
 
   test("the id of another member's list is refused", async () => {
@@ -84,8 +83,8 @@ describe('browsing', () => {
     const publicList = await createList(owner);
     const privateList = await createList(owner, [], { visibility: 'private' });
 
-    expect(getIds(await reader.get(`/users/${owner.id}/lists`))).toEqual([publicList.id]);
-    expect(getIds(await owner.get(`/users/${owner.id}/lists`))).toEqual([privateList.id, publicList.id]);
+    expect(await listIds(reader, `/users/${owner.id}/lists`)).toEqual([publicList.id]);
+    expect(await listIds(owner, `/users/${owner.id}/lists`)).toEqual([privateList.id, publicList.id]);
   });
 
   test('own lists tell which of them contain a dish', async () => {

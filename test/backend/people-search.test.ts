@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { hideAsModerator } from '../support/lists';
 import { useTestServer, type TestMember } from '../support/server';
-import { hideAsNewModerator, insertMembers, listIds } from '../support/social';
+import { insertMembers, listIds } from '../support/social';
 
 const server = useTestServer();
 let lucia: TestMember;
@@ -55,7 +56,7 @@ test('among hundreds of matches, the exact handle comes first and a followee sec
 test('a hidden member is not found', async () => {
   const member = await server.createMember();
 
-  await hideAsNewModerator(server, 'user', member.id);
+  await hideAsModerator(server, 'user', member.id);
 
   expect(await searchIds(member.handle)).toEqual([]);
 });

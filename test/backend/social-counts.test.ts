@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { hideAsModerator } from '../support/lists';
 import { reportTarget } from '../support/moderation';
 import { useTestServer } from '../support/server';
-import { hideAsNewModerator } from '../support/social';
 
 const server = useTestServer();
 
@@ -27,14 +27,14 @@ describe("with a mutual follower who likes the author's review", () => {
   test('hiding the follower subtracts them from every count', async () => {
     const { follower, readCounts } = await createFollower();
 
-    await hideAsNewModerator(server, 'user', follower.id);
+    await hideAsModerator(server, 'user', follower.id);
 
     expect(await readCounts()).toEqual(ZERO_COUNTS);
   });
 
   test('restoring the follower adds them back', async () => {
     const { follower, readCounts } = await createFollower();
-    const restoreFollower = await hideAsNewModerator(server, 'user', follower.id);
+    const restoreFollower = await hideAsModerator(server, 'user', follower.id);
 
     await restoreFollower();
 
@@ -51,7 +51,7 @@ describe("with a mutual follower who likes the author's review", () => {
 
   test('removing a hidden account does not subtract the follower twice', async () => {
     const { follower, readCounts } = await createFollower();
-    await hideAsNewModerator(server, 'user', follower.id);
+    await hideAsModerator(server, 'user', follower.id);
 
     await follower.delete('/me');
 

@@ -1,6 +1,4 @@
-import type { ReportTargetType } from '@platazo/contract';
 import { MADRID, moveNorth, type TestClient } from './client';
-import { hideTarget } from './moderation';
 import type { TestMember, TestServer } from './server';
 
 export const getIds = (items: { id: string }[]) => items.map((item) => item.id);
@@ -25,13 +23,6 @@ export async function publishAtDistance(author: TestMember, distanceKm: number) 
 export async function reviewSameDish(author: TestMember, review: any, fields: object = {}) {
   return (await author.publishReview({ placeId: review.place.id, dishName: review.dish.name, ...fields }))
     .review;
-}
-
-/** Returns a function that restores the target. */
-export async function hideAsNewModerator(server: TestServer, targetType: ReportTargetType, targetId: string) {
-  const moderator = await server.createMember({ role: 'moderator' });
-  const report = await hideTarget(moderator, targetType, targetId);
-  return () => moderator.post(`/reports/${report.id}/restore`);
 }
 
 /** Inserts members with SQL, for tests that need hundreds. Returns their ids. */

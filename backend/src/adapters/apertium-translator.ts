@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import type { Language } from '@platazo/contract';
 import type { TranslationRequest, Translator } from '../context';
-import { correctSource, correctTranslation, polishSentence } from './apertium/corrections';
+import { correctSource, correctTranslation, correctSpelling } from './apertium/corrections';
 import { insertProxies } from './apertium/proxies';
 import { applyGlossary } from './apertium/substitutions';
 
@@ -65,7 +65,7 @@ export function createApertiumTranslator(): Translator {
       const { text, restoreProxies } = insertProxies(applyGlossary(request), request);
       const sentences = restoreProxies(await translateSentences(text.match(SENTENCE) ?? [], request));
       const translation = text.replace(SENTENCE, () =>
-        polishSentence(sentences.shift() ?? '', request.targetLanguage),
+        correctSpelling(sentences.shift() ?? '', request.targetLanguage),
       );
       return /\p{Ll}/u.test(request.text) ? translation : translation.toUpperCase();
     },

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { MessageSender } from '../context';
 
-// Nodemailer's defaults are minutes long, and the app gives up after 15 seconds.
+// Nodemailer's defaults are minutes long, and the app times out after 15 seconds.
 const STEP_TIMEOUT_MS = 4000;
 
 interface SmtpError {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../db/connection';
 import type { Row } from '../db/tables';
 import { buildNameKey } from '../services/places/names';
-import { insertTowns, selectNamesakeTowns, type GeoNamesTown } from '../services/places/towns';
+import { insertTowns, selectTownsByName, type GeoNamesTown } from '../services/places/towns';
 import { EXPECTED_COLUMNS, parseGeoNamesRow, type Locality } from './geonames-rows';
 import { runImport, type InputRow, type RowOutcome } from './import-runner';
 import { parseFile } from './input-file';
@@ -33,7 +33,7 @@ async function* readRows(filePath: string): AsyncGenerator<InputRow<string[]>> {
 
 /** Returns the `towns` that it added: those with neither the id nor the name and position of a known town. */
 async function addNewTowns(transaction: Transaction, towns: GeoNamesTown[]): Promise<GeoNamesTown[]> {
-  const { rows } = await selectNamesakeTowns(towns, DUPLICATE_TOWN_RADIUS_KM).execute(transaction);
+  const { rows } = await selectTownsByName(towns, DUPLICATE_TOWN_RADIUS_KM).execute(transaction);
   const knownTowns: Pick<Row<'towns'>, 'name_keys' | 'country' | 'lat' | 'lng'>[] = rows;
   const newTowns: GeoNamesTown[] = [];
   for (const town of towns) {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray, type StreamArrayItem } from 'stream-json/streamers/stream-array.js';
 import type { Database, Transaction } from '../db/connection';
-import { insertPlace, listAdjacentPlaces, lockSurroundings } from '../services/places/creation';
+import { insertPlace, listAdjacentPlaces, lockNearbyCells } from '../services/places/creation';
 import { isSamePlaceName, parsePlaceName } from '../services/places/names';
 import { runImport, type InputRow, type RowOutcome } from './import-runner';
 import { parseFile } from './input-file';
@@ -28,7 +28,7 @@ async function addUnlessDuplicate(transaction: Transaction, osmPlace: OsmPlace):
 }
 
 async function savePlaces(transaction: Transaction, osmPlaces: OsmPlace[]): Promise<RowOutcome[]> {
-  await lockSurroundings(transaction, osmPlaces);
+  await lockNearbyCells(transaction, osmPlaces);
   const { rows } = await sql<{ external_ref: string }>`
     select external_ref from places where external_ref = any(${osmPlaces.map((place) => place.externalRef)}::text[])
   `.execute(transaction);

@@ -13,6 +13,9 @@ declare module 'fastify' {
   }
 }
 
+/** Options of a route that needs no token and stays out of the OpenAPI document. */
+export const PUBLIC_ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
+
 function assertAccess(access: AccessLevel, viewer: Viewer | null): void {
   if (access === 'public') return;
   if (!viewer) throw new ApiError('unauthenticated');

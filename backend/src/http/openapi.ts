@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { PUBLIC_ROUTE_OPTIONS } from './access';
 
 // The upload is streamed, so the contract has no Zod schema for its body.
 const UPLOAD_SCHEMA = {
@@ -33,7 +34,5 @@ export async function registerOpenApi(app: FastifyInstance, publicUrl: string): 
     },
     transform: describeRoute,
   });
-  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>
-    app.swagger(),
-  );
+  app.get('/openapi.json', PUBLIC_ROUTE_OPTIONS, async () => app.swagger());
 }

@@ -8,9 +8,6 @@ import { COLORS } from './tokens';
 
 export const APP_URL = 'platazo://';
 
-/** Route options of everything that is public and not part of the JSON API. */
-export const PAGE_ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
-
 export interface WebPage {
   title: string;
   head?: Html;

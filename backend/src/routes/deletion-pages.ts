@@ -3,6 +3,7 @@ import { emailField, phoneField, sanitizeLine, signInCodeField } from '@platazo/
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../context';
+import { PUBLIC_ROUTE_OPTIONS } from '../http/access';
 import { prepareErrorReply } from '../http/error-handler';
 import {
   buildRecipientPage,
@@ -12,7 +13,7 @@ import {
   DELETION_PATHS,
   type DeletionForm,
 } from '../pages/deletion';
-import { PAGE_ROUTE_OPTIONS, sendPage, type WebPage } from '../pages/layout';
+import { sendPage, type WebPage } from '../pages/layout';
 import { getPageLocale, type PageLocale } from '../pages/locale';
 import { removeAccount } from '../services/accounts/removal';
 import { checkSignInCode, sendSignInCode } from '../services/accounts/sign-in';
@@ -30,8 +31,8 @@ function sendStep(reply: FastifyReply, buildPage: PageBuilder, errorMessage?: st
 
 function defineStepOptions(rateLimitBucket: 'signInCode' | 'signIn', buildRetryPage: PageBuilder) {
   return {
-    ...PAGE_ROUTE_OPTIONS,
-    config: { ...PAGE_ROUTE_OPTIONS.config, rateLimitBucket },
+    ...PUBLIC_ROUTE_OPTIONS,
+    config: { ...PUBLIC_ROUTE_OPTIONS.config, rateLimitBucket },
     errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
       const { message } = prepareErrorReply(error, request, reply, getPageLocale(request).language);
       sendStep(reply, buildRetryPage, message);
@@ -65,7 +66,7 @@ export async function registerDeletionPages(app: FastifyInstance, context: AppCo
 
   // The language link of a later step requests that step's path, which starts the flow again.
   for (const path of Object.values(DELETION_PATHS)) {
-    app.get(path, PAGE_ROUTE_OPTIONS, async (_request, reply) => sendStep(reply, buildFirstPage));
+    app.get(path, PUBLIC_ROUTE_OPTIONS, async (_request, reply) => sendStep(reply, buildFirstPage));
   }
 
   app.post(DELETION_PATHS.recipient, defineStepOptions('signInCode', buildFirstPage), sendCode);

@@ -1,77 +1,16 @@
-import { endpoints, type PageQuery } from '@platazo/contract';
+import { endpoints } from '@platazo/contract';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
-import { z } from 'zod';
 import type { AppContext } from '../context';
-import { queryPrepared } from '../db/connection';
-import { loadDishes } from '../db/dishes';
-import { resolveDishId } from '../db/merges';
-import { buildPage, decodeCursor, MAX_TIME_KEY, timeKeySchema, type TimeKey } from '../db/paging';
-import { isReviewVisible, loadReviews } from '../db/reviews';
-import { isFollowedBy } from '../db/users';
-import { requireFound } from '../errors';
 import { registerEndpoint } from '../http/endpoint';
-
-const dishReviewKeySchema = timeKeySchema.extend({ is_followed: z.boolean() });
-type DishReviewKey = z.infer<typeof dishReviewKeySchema>;
-
-/** Selects the reviews of followed authors, then all others, each newest first. */
-async function selectDishReviewKeys(
-  context: AppContext,
-  viewerId: string | null,
-  dishId: string,
-  { cursor, limit }: PageQuery,
-) {
-  const start = cursor
-    ? decodeCursor(cursor, dishReviewKeySchema)
-    : { ...MAX_TIME_KEY, is_followed: viewerId !== null };
-  const selectGroup = (isFollowed: boolean, after: TimeKey) =>
-    queryPrepared(
-      context,
-      sql<DishReviewKey>`
-      select id, created_at, ${sql.lit(isFollowed)} as is_followed from reviews
-      where dish_id = ${dishId} and ${isReviewVisible(viewerId)} and (created_at, id) < (${after.created_at}, ${after.id})
-        and ${isFollowed ? sql`` : sql`not`} ${isFollowedBy(viewerId, 'reviews.author_id')}
-      order by created_at desc, id desc limit ${limit + 1}`,
-    );
-
-  if (!start.is_followed) return selectGroup(false, start);
-  const groups = await Promise.all([selectGroup(true, start), selectGroup(false, MAX_TIME_KEY)]);
-  return groups.flat();
-}
-
-async function findOwnReviewId(
-  context: AppContext,
-  viewerId: string | null,
-  dishId: string,
-): Promise<string | null> {
-  if (viewerId === null) return null;
-  const [review] = await queryPrepared(
-    context,
-    sql<{
-      id: string;
-    }>`select id from reviews where dish_id = ${dishId} and author_id = ${viewerId} and is_visible`,
-  );
-  return review?.id ?? null;
-}
+import { listDishReviews, loadDishDetail, requireDish } from '../services/reviews/dish-details';
 
 export function registerDishRoutes(app: FastifyInstance, context: AppContext): void {
-  /** Returns a visible dish, or the dish that it was merged into. */
-  async function requireDish(viewerId: string | null, dishId: string) {
-    const [dish] = await loadDishes(context, viewerId, [dishId]);
-    if (dish) return dish;
-    const [survivor] = await loadDishes(context, viewerId, [await resolveDishId(context.db, dishId)]);
-    return requireFound(survivor);
-  }
-
-  registerEndpoint(app, endpoints.getDish, async ({ viewerId, params }) => {
-    const dish = await requireDish(viewerId, params.id);
-    return { ...dish, ownReviewId: await findOwnReviewId(context, viewerId, dish.id) };
-  });
+  registerEndpoint(app, endpoints.getDish, ({ viewerId, params }) =>
+    loadDishDetail(context, viewerId, params.id),
+  );
 
   registerEndpoint(app, endpoints.listDishReviews, async ({ viewerId, params, query }) => {
-    const dish = await requireDish(null, params.id);
-    const keys = await selectDishReviewKeys(context, viewerId, dish.id, query);
-    return buildPage(keys, query.limit, (ids) => loadReviews(context, viewerId, ids));
+    const dish = await requireDish(context, null, params.id);
+    return listDishReviews(context, viewerId, dish.id, query);
   });
 }

@@ -1,11 +1,12 @@
 import { endpoints, LEGAL_DOCUMENT_NAMES } from '@platazo/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AppContext } from '../context';
+import { PUBLIC_ROUTE_OPTIONS } from '../http/access';
 import { registerEndpoint } from '../http/endpoint';
 import { prepareErrorReply } from '../http/error-handler';
 import { getRequestLanguage } from '../http/language';
 import { STATIC_ASSETS } from '../pages/assets';
-import { buildNotFoundPage, buildNoticePage, PAGE_ROUTE_OPTIONS, sendPage } from '../pages/layout';
+import { buildNotFoundPage, buildNoticePage, sendPage } from '../pages/layout';
 import { buildLegalPage } from '../pages/legal';
 import { getPageLocale } from '../pages/locale';
 import { loadLegalDocument } from '../services/legal/documents';
@@ -24,7 +25,7 @@ function sendErrorPage(error: FastifyError, request: FastifyRequest, reply: Fast
 
 function registerLegalPages(app: FastifyInstance, context: AppContext): void {
   for (const name of LEGAL_DOCUMENT_NAMES) {
-    app.get(`/${name}`, PAGE_ROUTE_OPTIONS, async (request, reply) => {
+    app.get(`/${name}`, PUBLIC_ROUTE_OPTIONS, async (request, reply) => {
       const locale = getPageLocale(request);
       return sendPage(reply, buildLegalPage(await loadLegalDocument(context, name, locale.language), locale));
     });
@@ -38,7 +39,7 @@ export function registerPageRoutes(app: FastifyInstance, context: AppContext): v
   registerAppLinkRoutes(app, context);
 
   for (const { path, type, content } of STATIC_ASSETS) {
-    app.get(path, PAGE_ROUTE_OPTIONS, async (_request, reply) =>
+    app.get(path, PUBLIC_ROUTE_OPTIONS, async (_request, reply) =>
       reply.type(type).header('cache-control', 'public, max-age=604800').send(content),
     );
   }

@@ -3,7 +3,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AppContext } from '../context';
 import { loadListDetail } from '../db/lists';
 import { ApiError, requireFound } from '../errors';
-import { PAGE_ROUTE_OPTIONS, sendPage } from '../pages/layout';
+import { PUBLIC_ROUTE_OPTIONS } from '../http/access';
+import { sendPage } from '../pages/layout';
 import { getPageLocale, type PageLocale } from '../pages/locale';
 import {
   buildDishCard,
@@ -37,7 +38,7 @@ export function registerSharePages(app: FastifyInstance, context: AppContext): v
   ): void {
     const routePath = getSharePath(target, ':id');
 
-    app.get(routePath, PAGE_ROUTE_OPTIONS, async (request, reply) => {
+    app.get(routePath, PUBLIC_ROUTE_OPTIONS, async (request, reply) => {
       const id = getSharedId(request);
       const locale = getPageLocale(request);
       const body = buildBody(await loadContent(id), locale);
@@ -46,7 +47,7 @@ export function registerSharePages(app: FastifyInstance, context: AppContext): v
     });
 
     // The content is loaded on every request, so a cached image is never served once it is not public.
-    app.get(`${routePath}/preview.jpg`, PAGE_ROUTE_OPTIONS, async (request, reply) => {
+    app.get(`${routePath}/preview.jpg`, PUBLIC_ROUTE_OPTIONS, async (request, reply) => {
       const content = await loadContent(getSharedId(request));
       const image = await renderPreview(buildCard(content, getPageLocale(request)));
       return reply.type('image/jpeg').header('cache-control', 'no-store').send(image);
@@ -58,7 +59,7 @@ export function registerSharePages(app: FastifyInstance, context: AppContext): v
   registerTarget('list', (id) => loadListDetail(context, null, id), buildListBody, buildListCard);
   registerTarget('profile', (id) => loadSharedProfile(context, id), buildProfileBody, buildProfileCard);
 
-  app.get('/s/*', PAGE_ROUTE_OPTIONS, () => {
+  app.get('/s/*', PUBLIC_ROUTE_OPTIONS, () => {
     throw new ApiError('not_found');
   });
 }

@@ -58,7 +58,7 @@ export const signInCodeField = z
 
 const { min: minHandleLength, max: maxHandleLength } = LIMITS.handleLength;
 
-export const handleField = z
+const handleField = z
   .string()
   .overwrite((handle) => sanitizeLine(handle).replace(/^@/, '').toLowerCase())
   .refine(
@@ -70,8 +70,8 @@ export const handleField = z
     }),
   );
 
-export const displayNameField = defineLineField(LIMITS.displayNameLength);
-export const bioField = defineMultilineField(LIMITS.bioLength);
+const displayNameField = defineLineField(LIMITS.displayNameLength);
+const bioField = defineMultilineField(LIMITS.bioLength);
 
 const recipientSchema = z.object({ email: emailField.optional(), phone: phoneField.optional() }).refine(
   ({ email, phone }) => (email === undefined) !== (phone === undefined),
@@ -82,7 +82,7 @@ const recipientSchema = z.object({ email: emailField.optional(), phone: phoneFie
 );
 
 /** The signed-in user's own record. It is never sent to anyone else. */
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.string(),
   /** Null until the handle step is complete. */
   handle: z.string().nullable(),

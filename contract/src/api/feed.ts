@@ -11,14 +11,14 @@ export type CommunityScope = (typeof COMMUNITY_SCOPES)[number];
 /** `unreadCount` stops at this value. */
 export const MAX_UNREAD_COUNT = 100;
 
-export const suggestedUserSchema = userSummarySchema.extend({
+const suggestedUserSchema = userSummarySchema.extend({
   reason: z.enum(['same_verdicts', 'followed_by_followees', 'active_nearby', 'active']),
   /** Dishes with the same verdict, followees who follow the user, or recent reviews, according to `reason`. */
   reasonCount: z.number(),
 });
 export type SuggestedUser = z.infer<typeof suggestedUserSchema>;
 
-export const activityGroupSchema = z.object({
+const activityGroupSchema = z.object({
   id: z.string(),
   type: z.enum(['follow', 'like', 'list_save', 'hidden', 'restored']),
   /** The newest actors, at most three. Empty for moderation notices. */

@@ -4,7 +4,7 @@ import type { Endpoint } from './definition';
 export const LEGAL_DOCUMENT_NAMES = ['terms', 'privacy', 'contact'] as const;
 export type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
 
-export const legalDocumentSchema = z.object({
+const legalDocumentSchema = z.object({
   title: z.string(),
   sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
   contactEmail: z.string(),

@@ -15,7 +15,7 @@ import type { Endpoint, ErrorDefinition } from './definition';
 
 const visibilityField = z.enum(['public', 'private']);
 
-export const listSummarySchema = z.object({
+const listSummarySchema = z.object({
   id: z.string(),
   ownerId: z.string(),
   owner: userSummarySchema,
@@ -32,7 +32,7 @@ export const listSummarySchema = z.object({
 });
 export type ListSummary = z.infer<typeof listSummarySchema>;
 
-export const listDetailSchema = listSummarySchema.extend({
+const listDetailSchema = listSummarySchema.extend({
   items: z.array(z.object({ rank: z.number(), addedAt: timestampSchema, dish: dishSchema })),
 });
 export type ListDetail = z.infer<typeof listDetailSchema>;

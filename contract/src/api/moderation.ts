@@ -32,7 +32,7 @@ export const REPORT_REASONS_BY_TARGET: Record<ReportTargetType, ReportReason[]> 
 };
 
 /** The target as the reporter saw it. Later edits do not change it. */
-export const reportPreviewSchema = z.object({
+const reportPreviewSchema = z.object({
   /** Dish name, display name, place name or list title. */
   title: z.string(),
   /** Place name or address. */
@@ -45,7 +45,7 @@ export const reportPreviewSchema = z.object({
 });
 export type ReportPreview = z.infer<typeof reportPreviewSchema>;
 
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: z.string(),
   /** Null once the reporter has deleted their account. */
   reporterId: z.string().nullable(),
@@ -59,7 +59,7 @@ export const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 
 /** One report that stands for all reports of its target in a tab: the oldest open one, or the last resolved. */
-export const reportGroupSchema = reportSchema.extend({
+const reportGroupSchema = reportSchema.extend({
   preview: reportPreviewSchema,
   reportCount: z.number(),
   /** The newest reports of the group, at most five. */

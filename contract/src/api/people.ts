@@ -4,7 +4,7 @@ import { dishSchema, reviewSchema, timestampSchema, userSummarySchema } from '..
 import type { Endpoint, ErrorDefinition } from './definition';
 import { podiumSchema } from './lists';
 
-export const profileSchema = userSummarySchema.extend({
+const profileSchema = userSummarySchema.extend({
   bio: z.string(),
   reviewCount: z.number(),
   followerCount: z.number(),

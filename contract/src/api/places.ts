@@ -16,7 +16,7 @@ import { dishSchema, placeSchema } from '../models';
 import type { Endpoint, ErrorDefinition } from './definition';
 
 /** A town or a postal code. */
-export const areaSchema = z.object({
+const areaSchema = z.object({
   /** The town's name, in the caller's language where one is known. */
   name: z.string(),
   postalCode: z.string().nullable(),

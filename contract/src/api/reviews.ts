@@ -67,7 +67,7 @@ export type NewReview = z.output<typeof newReviewSchema>;
 export const reviewChangesSchema = reviewContentSchema.partial();
 export type ReviewChanges = z.output<typeof reviewChangesSchema>;
 
-export const dishDetailSchema = dishSchema.extend({ ownReviewId: z.string().nullable() });
+const dishDetailSchema = dishSchema.extend({ ownReviewId: z.string().nullable() });
 export type DishDetail = z.infer<typeof dishDetailSchema>;
 
 export const reviewEndpoints = {

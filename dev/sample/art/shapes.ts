@@ -75,7 +75,7 @@ export const drawShadow = (path: string): Drawing =>
     [drawStroke(path, '#1c080012', 13), drawStroke(path, '#1c08001a', 6), drawFill(path, '#1c080038')],
   );
 
-export const drawShading = (path: string): Drawing =>
+const drawShading = (path: string): Drawing =>
   drawGradient(path, 'convex', { 0: '#fff6d84d', 42: '#fff6d800', 58: '#5a1c0000', 100: '#5a1c0070' });
 
 /** A rounded object with its shadow. `texture` is clipped to the outline. */

@@ -118,7 +118,7 @@ export function correctTranslation(
   );
 }
 
-export function polishSentence(sentence: string, targetLanguage: Language): string {
+export function correctSpelling(sentence: string, targetLanguage: Language): string {
   const correctedSentence = applyCorrections(sentence, FINAL_CORRECTIONS[targetLanguage]);
   return correctedSentence.replace(SENTENCE_INITIAL, (letter) => letter.toUpperCase());
 }

@@ -8,7 +8,7 @@ import { isReviewVisible } from '../../db/reviews';
 import { ApiError, requireFound } from '../../errors';
 
 const MAX_CONCURRENT_ENGINE_CALLS = 4;
-// Includes the time in the queue. The app gives up after 15 seconds.
+// Includes the time in the queue. The app times out after 15 seconds.
 const TRANSLATION_TIMEOUT_MS = 10_000;
 
 interface NoteRow {

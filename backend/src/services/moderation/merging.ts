@@ -32,7 +32,7 @@ async function supersedeDuplicateReviews(transaction: Transaction, dishIds: [str
 }
 
 /** Moves everything that references `source` to `survivor`, and turns `source` into an alias. */
-async function absorbDish(
+async function convertToAlias(
   transaction: Transaction,
   moderatorId: string,
   source: Row<'dishes'>,
@@ -68,7 +68,7 @@ export async function mergeDish(
     const survivor = requireFound(await findVisibleDish(transaction, survivorId));
     if (source.place_id !== survivor.place_id) throw new ApiError('merge_across_places');
 
-    await absorbDish(transaction, moderatorId, source, survivor);
+    await convertToAlias(transaction, moderatorId, source, survivor);
     await refreshDishes(transaction, [sourceId, survivorId]);
   });
 }
@@ -85,11 +85,11 @@ async function moveDish(
     await transaction.updateTable('dishes').set({ place_id: placeId }).where('id', '=', dish.id).execute();
     return [dish.id];
   }
-  // An alias redirects its id from any place, so it can stay behind.
+  // An alias redirects its id from any place, so it need not move.
   if (dish.merged_into_id) return [];
   // Merging would publish the hidden dish's reviews or hide the visible dish's.
   if (dish.is_hidden !== duplicate.is_hidden) throw new ApiError('merge_hidden_dish', { name: dish.name });
-  await absorbDish(transaction, moderatorId, dish, duplicate);
+  await convertToAlias(transaction, moderatorId, dish, duplicate);
   return [dish.id, duplicate.id];
 }
 

@@ -8,7 +8,7 @@ import type { Row } from '../../db/tables';
 
 type QueueQuery = ValidatedInput<typeof endpoints.listReports>['query'];
 
-interface GroupMemberRow extends Row<'reports'> {
+interface GroupedReportRow extends Row<'reports'> {
   group_id: string;
   report_count: number;
   target_state: ReportGroup['targetState'];
@@ -16,9 +16,9 @@ interface GroupMemberRow extends Row<'reports'> {
 
 const MAX_REPORTS_PER_GROUP = 5;
 
-/** True when the row `member` has the same target as the row `leader` and is in the same tab. */
-const IS_GROUP_MEMBER = sql`member.target_type = leader.target_type and member.target_id = leader.target_id
-  and (member.status = 'open') = (leader.status = 'open')`;
+/** True when the row `report` has the same target as the row `leader` and is in the same tab. */
+const IS_IN_GROUP = sql`report.target_type = leader.target_type and report.target_id = leader.target_id
+  and (report.status = 'open') = (leader.status = 'open')`;
 
 /** Null when the target of the row `leader` was deleted or merged into another. */
 const IS_TARGET_HIDDEN = sql`case leader.target_type
@@ -36,8 +36,8 @@ function selectOpenLeaders({ cursor, limit }: QueueQuery) {
     select id, created_at from reports as leader
     where status = 'open' and ${cursor ? sql`(created_at, id) > (${start.created_at}, ${start.id})` : sql`true`}
       and not exists(
-        select from reports as member
-        where ${IS_GROUP_MEMBER} and (member.created_at, member.id) < (leader.created_at, leader.id))
+        select from reports as report
+        where ${IS_IN_GROUP} and (report.created_at, report.id) < (leader.created_at, leader.id))
     order by created_at, id limit ${limit + 1}`;
 }
 
@@ -48,8 +48,8 @@ function selectResolvedLeaders({ cursor, limit }: QueueQuery) {
     select id, resolved_at as created_at from reports as leader
     where status <> 'open' and (resolved_at, id) < (${start.created_at}, ${start.id})
       and not exists(
-        select from reports as member
-        where ${IS_GROUP_MEMBER} and (member.resolved_at, member.id) > (leader.resolved_at, leader.id))
+        select from reports as report
+        where ${IS_IN_GROUP} and (report.resolved_at, report.id) > (leader.resolved_at, leader.id))
     order by resolved_at desc, id desc limit ${limit + 1}`;
 }
 
@@ -62,14 +62,14 @@ function buildReportWithPreview(row: Row<'reports'>): ReportGroup['reports'][num
 async function loadReportGroups(context: AppContext, leaderIds: string[]): Promise<ReportGroup[]> {
   const rows = await queryPrepared(
     context,
-    sql<GroupMemberRow>`
+    sql<GroupedReportRow>`
     select ranked.*, leader.id as group_id,
       case ${IS_TARGET_HIDDEN} when true then 'hidden' when false then 'visible' else 'deleted' end as target_state
     from unnest(${leaderIds}::uuid[]) with ordinality as requested (id, position)
     join reports as leader on leader.id = requested.id
     join lateral (
       select *, count(*) over ()::int as report_count, row_number() over (order by created_at desc, id desc) as rank
-      from reports as member where ${IS_GROUP_MEMBER}
+      from reports as report where ${IS_IN_GROUP}
     ) as ranked on ranked.rank <= ${MAX_REPORTS_PER_GROUP} or ranked.id = leader.id
     order by requested.position, ranked.rank`,
   );

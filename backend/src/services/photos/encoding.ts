@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { toneMapAvif } from './tone-mapping';
-import { isCostlyToDecode, readValidMetadata, rejectUnreadable, type PhotoInput } from './validation';
+import { isExpensiveToDecode, readValidMetadata, rejectUnreadable, type PhotoInput } from './validation';
 
 export interface EncodedPhoto {
   files: Record<PhotoSize, Buffer>;
@@ -13,9 +13,9 @@ export interface EncodedPhoto {
 const WEBP_QUALITY: Record<PhotoSize, number> = { small: 70, medium: 76, large: 78 };
 const THUMBHASH_WIDTH = 32;
 
-// Concurrency bounds memory: two ordinary photos at a time, or one costly photo.
+// Concurrency bounds memory: two ordinary photos at a time, or one expensive photo.
 const limitDecoding = pLimit(2);
-const limitCostlyDecoding = pLimit(1);
+const limitExpensiveDecoding = pLimit(1);
 sharp.cache(false);
 
 const getDimensions = (width: number) => ({ width, height: width / PHOTO_ASPECT_RATIO });
@@ -60,6 +60,6 @@ async function transcodePhoto(input: PhotoInput, metadata: Metadata): Promise<En
 export async function encodePhoto(input: PhotoInput): Promise<EncodedPhoto> {
   const metadata = await readValidMetadata(input);
   const transcode = () => limitDecoding(() => transcodePhoto(input, metadata));
-  // A costly photo also takes the second slot. Its own queue keeps it from delaying every ordinary photo.
-  return isCostlyToDecode(metadata) ? limitCostlyDecoding(() => limitDecoding(transcode)) : transcode();
+  // An expensive photo also takes the second slot. Its own queue keeps it from delaying every ordinary photo.
+  return isExpensiveToDecode(metadata) ? limitExpensiveDecoding(() => limitDecoding(transcode)) : transcode();
 }

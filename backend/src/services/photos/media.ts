@@ -39,7 +39,7 @@ export async function storePhoto(
 ): Promise<string> {
   const { db } = context;
   const storageKey = randomUUID();
-  // Scheduled before the files exist, so that a crash cannot orphan them. The job spares attached photos.
+  // Scheduled before the files exist, so that a crash cannot orphan them. The job skips attached photos.
   await schedulePhotoRemoval(db, storageKey, UNATTACHED_LIFETIME);
   let isStored = false;
   try {

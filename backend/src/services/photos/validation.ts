@@ -9,8 +9,8 @@ const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WEBP', 'AVIF'];
 /** sharp scales before it crops, so a thin strip of a few kilobytes would grow to gigabytes. */
 const MAX_SIDE_RATIO = 10;
 const MAX_DECODING_BYTES = 256_000_000;
-const COSTLY_DECODING_BYTES = 16_000_000;
-const COSTLY_PIXEL_COUNT = 16_000_000;
+const EXPENSIVE_DECODING_BYTES = 16_000_000;
+const EXPENSIVE_PIXEL_COUNT = 16_000_000;
 
 // Reading the metadata of an SVG file would parse the whole document.
 sharp.block({ operation: ['VipsForeignLoadSvgFile'] });
@@ -32,10 +32,11 @@ function estimateBytesPerPixel({ format, isProgressive, channels, depth }: Metad
   return format === 'webp' || !isEightBit ? 5 : 0;
 }
 
-export function isCostlyToDecode(metadata: Metadata): boolean {
+export function isExpensiveToDecode(metadata: Metadata): boolean {
   const pixelCount = metadata.width * metadata.height;
   return (
-    pixelCount > COSTLY_PIXEL_COUNT || pixelCount * estimateBytesPerPixel(metadata) > COSTLY_DECODING_BYTES
+    pixelCount > EXPENSIVE_PIXEL_COUNT ||
+    pixelCount * estimateBytesPerPixel(metadata) > EXPENSIVE_DECODING_BYTES
   );
 }
 

@@ -4,7 +4,7 @@ import { queryPrepared, type Connection } from '../../db/connection';
 import type { Row } from '../../db/tables';
 import { getCountryName } from './countries';
 import { searchPostalCodes } from './postal-search';
-import { findCity, selectSurroundingTowns } from './reverse-geocoding';
+import { findCity, selectNearbyTowns } from './reverse-geocoding';
 import { searchTowns } from './town-search';
 
 // Bounds the work: the places with the most dishes stand for all.
@@ -50,7 +50,7 @@ export async function findNearestArea(
   position: Position,
   language: Language,
 ): Promise<Area | null> {
-  const [town] = await queryPrepared(connection, selectSurroundingTowns(position, 1));
+  const [town] = await queryPrepared(connection, selectNearbyTowns(position, 1));
   return town ? buildArea(town, language) : null;
 }
 

@@ -14,7 +14,7 @@ const MAX_ADJACENT_PLACES = 200;
 const MAX_SUGGESTED_PLACES = 5;
 
 /** Serializes the transactions that add places within the similar-place radius of each other. */
-export async function lockSurroundings(transaction: Transaction, positions: Position[]): Promise<void> {
+export async function lockNearbyCells(transaction: Transaction, positions: Position[]): Promise<void> {
   const cellIds = positions
     .flatMap((position) => BASE_GRID.listCellsInCircle(position, LIMITS.similarPlaceRadiusKm))
     .map((cell) => cell.id);
@@ -86,7 +86,7 @@ export function createPlace(db: Database, userId: string, newPlace: NewPlace): P
       return requireFound(rows[0], 'place_not_found').place;
     }
 
-    await lockSurroundings(transaction, [newPlace]);
+    await lockNearbyCells(transaction, [newPlace]);
     if (!newPlace.confirmNew) await assertNoSimilarPlace(transaction, newPlace);
     return requireFound(
       await insertPlace(transaction, { ...newPlace, id }, { created_by: userId }),

@@ -14,7 +14,7 @@ type ScoreKey = z.infer<typeof scoreKeySchema>;
 
 const FIRST_SCORE_KEY: ScoreKey = { score: Infinity, id: '00000000-0000-0000-0000-000000000000' };
 
-/** Lists the reviewed dishes of a place by score. A non-empty `q` keeps those that suit it as a suggestion. */
+/** Lists the reviewed dishes of a place by score. A non-empty `q` filters them with `isDishNameSuggested`. */
 export async function listPlaceDishes(
   context: AppContext,
   viewerId: string | null,

@@ -4,7 +4,7 @@ import { queryPrepared, type Connection } from '../../db/connection';
 import type { Row } from '../../db/tables';
 import { findCountries } from './countries';
 import { buildNameKey } from './names';
-import { selectNamesakeTowns } from './towns';
+import { selectTownsByName } from './towns';
 
 const MAX_SAMPLED_PLACES = 100;
 const MAX_IMPORTED_ROWS = 300;
@@ -59,7 +59,7 @@ function loadPostalRows(connection: Connection, codeKeys: string[]): Promise<Pos
 
 /** Postal files have no populations, translations or reliable accents; the town of the same name does. */
 async function addTownDetails(connection: Connection, rows: PostalRow[]): Promise<PostalArea[]> {
-  const towns = await queryPrepared(connection, selectNamesakeTowns(rows, MAX_TOWN_CENTER_DISTANCE_KM));
+  const towns = await queryPrepared(connection, selectTownsByName(rows, MAX_TOWN_CENTER_DISTANCE_KM));
   return rows.map((row) => {
     const nameKey = buildNameKey(row.name);
     const town = towns.find(

@@ -12,7 +12,7 @@ const CANDIDATE_COUNT = 40;
  * Selects towns and districts, those most likely to contain `position` first. GeoNames has centres and no
  * boundaries, so distance is weighted by size: the edge of a city is nearer to the centre of a suburb.
  */
-export function selectSurroundingTowns(position: Position, limit: number) {
+export function selectNearbyTowns(position: Position, limit: number) {
   const distance = sql`distance_km(lat, lng, ${position.lat}, ${position.lng})`;
   return sql<Row<'towns'>>`
     select * from towns
@@ -35,9 +35,9 @@ export function getLocalName(town: Row<'towns'>): string {
   return (language === 'es' ? town.name_es : town.name_en) ?? town.name;
 }
 
-/** Returns the town at `position`. A district gives way to its city. */
+/** Returns the town at `position`. For a district, returns its city. */
 export async function findCity(db: Database, position: Position): Promise<Row<'towns'> | undefined> {
-  const { rows: candidates } = await selectSurroundingTowns(position, CANDIDATE_COUNT).execute(db);
+  const { rows: candidates } = await selectNearbyTowns(position, CANDIDATE_COUNT).execute(db);
   const [nearest] = candidates;
   if (!nearest) return undefined;
   const towns = candidates.filter((candidate) => !candidate.is_district);

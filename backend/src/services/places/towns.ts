@@ -26,7 +26,7 @@ export function listTownCells(position: Position, radiusKm: number): number[] {
 }
 
 /** Selects, largest first, the towns in the cells around `localities` that have the name of one of them. */
-export function selectNamesakeTowns(localities: (Position & { name: string })[], radiusKm: number) {
+export function selectTownsByName(localities: (Position & { name: string })[], radiusKm: number) {
   const cells = new Set(localities.flatMap((locality) => listTownCells(locality, radiusKm)));
   const nameKeys = localities.map((locality) => buildNameKey(locality.name));
   return sql<Row<'towns'>>`

@@ -1,14 +1,10 @@
 import { LIMITS, type Dish, type ListSummary, type Profile, type Review } from '@platazo/contract';
-import { sql } from 'kysely';
 import type { AppContext } from '../../context';
-import { queryPrepared } from '../../db/connection';
-import { loadDishes } from '../../db/dishes';
-import { resolveDishId } from '../../db/merges';
-import { MAX_TIME_KEY } from '../../db/paging';
-import { loadReviews, selectNewestReviewKeys } from '../../db/reviews';
+import { loadReviews } from '../../db/reviews';
 import { requireFound } from '../../errors';
 import { listUserLists } from '../lists/browsing';
 import { listUserReviews, loadProfile } from '../people/profile';
+import { listDishReviews, requireDish } from '../reviews/dish-details';
 
 // Every loader here reads as a guest, and fails with `not_found` for whatever a guest may not see.
 
@@ -31,21 +27,15 @@ export interface SharedProfile {
 }
 
 export async function loadSharedDish(context: AppContext, requestedId: string): Promise<SharedDish> {
-  const dishes = await loadDishes(context, null, [await resolveDishId(context.db, requestedId)]);
-  const dish = requireFound(dishes[0]);
-  const keys = await queryPrepared(
-    context,
-    selectNewestReviewKeys(sql`dish_id = ${dish.id}`, MAX_TIME_KEY, LATEST_REVIEW_COUNT),
-  );
-  const reviewIds = keys.map((key) => key.id);
-  return { dish, reviews: await loadReviews(context, null, reviewIds) };
+  const dish = await requireDish(context, null, requestedId);
+  const reviews = await listDishReviews(context, null, dish.id, { limit: LATEST_REVIEW_COUNT });
+  return { dish, reviews: reviews.items };
 }
 
 export async function loadSharedReview(context: AppContext, reviewId: string): Promise<SharedReview> {
   const reviews = await loadReviews(context, null, [reviewId]);
   const review = requireFound(reviews[0]);
-  const [dish] = await loadDishes(context, null, [review.dishId]);
-  return { review, dish: requireFound(dish) };
+  return { review, dish: await requireDish(context, null, review.dishId) };
 }
 
 export async function loadSharedProfile(context: AppContext, userId: string): Promise<SharedProfile> {

@@ -212,7 +212,7 @@ export function drawSushi(random: Random): Drawing {
 }
 
 export function drawGyozas(random: Random): Drawing {
-  const gyoza = () => [
+  const drawGyoza = () => [
     drawSolid('M-108 26C-90-74 90-74 108 26C60 56-60 56-108 26Z', '#f7e3b8', [
       drawAt([0, 30], drawGlow(ORIGIN, 112, '#c46f14', 45), { aspect: 0.42 }),
       drawPatches(random, '#6e2c08b0', { count: 5, radius: 44, center: [0, 44], size: 24 }),
@@ -224,7 +224,7 @@ export function drawGyozas(random: Random): Drawing {
   return [
     drawPlate(random),
     arrangeInRing(6, 192, random.getNumber(0, 60)).map(({ point, angle }) =>
-      drawAt(point, gyoza(), { angle: angle + 55 }),
+      drawAt(point, drawGyoza(), { angle: angle + 55 }),
     ),
     drawRamekin(ORIGIN, 88, '#3d1706'),
     drawRings(random, '#62b032', { count: 16, radius: 250 }),
