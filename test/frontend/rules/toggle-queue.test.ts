@@ -1,4 +1,5 @@
 import { createToggleQueue } from '@platazo/frontend/src/data/toggle-queue';
+import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 1, numRuns: 200 });
@@ -7,7 +8,7 @@ type Step = 'tap' | 'succeed' | 'fail';
 
 /** Plays taps and responses in order, and then lets every remaining request succeed. */
 async function playSteps(steps: Step[]) {
-  const enqueueToggle = createToggleQueue();
+  const enqueueToggle = createToggleQueue(new QueryClient());
   const result = { shownState: false, serverState: false, maxPendingCount: 0 };
   const pendingRequests: ((succeeds: boolean) => void)[] = [];
 
