@@ -1,7 +1,16 @@
+import { LIMITS } from '@platazo/contract';
 import { expect, test } from 'vitest';
+import { createDishes } from '../support/lists';
 import type { TestMember } from '../support/server';
 import { useApp } from './support/app';
-import { chooseMenuAction, createList, publishDishes, publishNearby, readMatches } from './support/flows';
+import {
+  chooseMenuAction,
+  createList,
+  holdRequest,
+  publishDishes,
+  publishNearby,
+  readMatches,
+} from './support/flows';
 import type { Phone } from './support/phone';
 
 const { server, openPhone } = useApp();
@@ -131,4 +140,59 @@ test('Podium positions can be swapped', async () => {
     'Dish B',
     'Dish A',
   ]);
+});
+
+test('Undo keeps a reorder made after the removal', async () => {
+  const { member, list, phone } = await openOwnList();
+  await openItemMenu(phone, 'Dish C');
+  await phone.tapButton('Remove from list');
+  await phone.getByTestId('dish-row').first().getByLabel('More options').dispatchEvent('click');
+  await phone.getByRole('button', 'Move down').dispatchEvent('click');
+
+  await phone.tapButton('Undo');
+
+  await expect.poll(() => fetchDishNames(member, list)).toEqual(['Dish B', 'Dish A', 'Dish C']);
+});
+
+test('two queued reorders that fail restore the saved order', async () => {
+  const { list, phone } = await openOwnList();
+  const { heldRoute } = await holdRequest(phone, `**/lists/${list.id}/*`);
+  await openItemMenu(phone, 'Dish A');
+  await phone.tapButton('Move down');
+  await phone.tapButton('Done');
+  await openItemMenu(phone, 'Dish A');
+  await phone.tapButton('Move down');
+
+  await phone.setOffline(true);
+  await (await heldRoute).abort();
+
+  await expect
+    .poll(() => readMatches(phone.getByTestId('dish-row'), /Dish \w/))
+    .toEqual(['Dish A', 'Dish B', 'Dish C']);
+});
+
+test('Save offers the other lists when the list last used is full', async () => {
+  const member = await server.createMember();
+  const list = await createList(member, []);
+  for (const dishId of await createDishes(server, member, LIMITS.maxListItems))
+    await member.put(`/lists/${list.id}/items/${dishId}`);
+  await publishNearby(await server.createMember());
+  const phone = await openPhone({ member });
+
+  await phone.tapButton('Save');
+
+  await phone.expectRole('dialog', 'Add to list');
+});
+
+test('a list is ticked before the server answers', async () => {
+  const member = await server.createMember();
+  await createList(member, []);
+  const { dish } = await publishNearby(member);
+  const phone = await openPhone({ member, path: `/s/dish/${dish.id}` });
+  await phone.page.route('**/items/*', () => undefined);
+  await phone.tapButton('Add to list');
+
+  await phone.getByRole('checkbox', /Sunday plans/).click();
+
+  await expect.poll(() => phone.getByRole('checkbox', /Sunday plans/).isChecked()).toBe(true);
 });

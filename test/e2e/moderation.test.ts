@@ -1,4 +1,6 @@
+import { ERRORS } from '@platazo/contract';
 import { expect, test } from 'vitest';
+import { hideAsModerator } from '../support/lists';
 import { useApp } from './support/app';
 import { chooseMenuAction, publishNearby } from './support/flows';
 
@@ -82,4 +84,14 @@ test('a moderator renames a dish', async () => {
   await phone.tapButton('Save');
 
   await phone.expectText('Croquetas');
+});
+
+test.each(['Post', 'Profile'])('a hidden member is told so on the %s tab', async (tab) => {
+  const member = await server.createMember();
+  await hideAsModerator(server, 'user', member.id);
+  const phone = await openPhone({ member });
+
+  await phone.tapTab(tab);
+
+  await phone.expectText(ERRORS.account_hidden.en);
 });

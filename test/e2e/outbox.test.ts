@@ -13,7 +13,7 @@ import {
 import type { Phone } from './support/phone';
 import { usePostingApp } from './support/posting';
 
-const { server, openPhone, member } = usePostingApp();
+const { server, openPhone, member, place } = usePostingApp();
 
 const listPublishedNames = async () =>
   (await listOwnReviews(member)).map((review) => review.dish.name).sort();
@@ -236,4 +236,18 @@ test('signing out warns of unsent drafts', async () => {
   await phone.tapButton(/^Sign out/);
 
   await phone.expectText('You have an unsent draft.');
+});
+
+test('a queued draft whose place was merged is published at the place that was kept', async () => {
+  const phone = await openPhone({ member });
+  await fillPost(phone);
+  await phone.setOffline(true);
+  await phone.tapButton('Publish');
+  const moderator = await server.createMember({ role: 'moderator' });
+  const keptPlace = await moderator.createPlace();
+  await moderator.post(`/places/${place.id}/merge`, { intoId: keptPlace.id });
+
+  await phone.setOffline(false);
+
+  await expect.poll(() => listOwnReviews(member)).toMatchObject([{ place: { id: keptPlace.id } }]);
 });

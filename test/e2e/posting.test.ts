@@ -4,6 +4,7 @@ import {
   addPhoto,
   chooseMenuAction,
   fillPost,
+  holdRequest,
   listOwnReviews,
   publishPost,
 } from './support/flows';
@@ -193,4 +194,74 @@ test('a deleted review leaves the feed', async () => {
 
   await phone.expectText('The table is empty');
   expect(await listOwnReviews(member)).toEqual([]);
+});
+
+test('the Post tab offers a blank form on return after publishing', async () => {
+  const phone = await openPhone({ member });
+  await fillPost(phone);
+  await publishPost(phone);
+
+  await phone.tapTab('Feed');
+  await phone.tapTab('Post');
+
+  expect(await phone.getByRole('textbox', 'Dish').inputValue()).toBe('');
+});
+
+test('reviewing a dish again after going back continues the same draft', async () => {
+  const { dish } = await (await server.createMember()).publishReview({ placeId: place.id });
+  const phone = await openPhone({ member, path: `/s/dish/${dish.id}` });
+  await phone.tapButton('Review this dish');
+  await phone.fillField('Price', '4');
+  await phone.tapButton('Back');
+
+  await phone.tapButton('Review this dish');
+
+  expect(await phone.getByRole('textbox', 'Price').inputValue()).toBe('4');
+});
+
+test('a new place that is confirmed late keeps what was typed meanwhile', async () => {
+  const phone = await openPhone({ member });
+  const { heldRoute } = await holdRequest(phone, '**/places');
+  await phone.tapTab('Post');
+  await addNewPlace(phone, 'Bodega Nueva');
+  await phone.tapButton('Close');
+  await phone.tapButton('Discard');
+  await phone.tapButton('Close');
+  await phone.fillField('Dish', 'Gilda');
+
+  await (await heldRoute).abort();
+  await phone.expectText('Bodega Nueva');
+
+  expect(await phone.getByRole('textbox', 'Dish').inputValue()).toBe('Gilda');
+});
+
+test("a place added offline on a visitor's phone takes the local currency", async () => {
+  const phone = await openPhone({ member, deviceRegion: 'US' });
+  await phone.tapTab('Post');
+  await phone.tapButton('Choose a place');
+  await phone.expectText('Bar Candil');
+  await phone.tapButton('Close');
+  await phone.setOffline(true);
+
+  await addNewPlace(phone, 'Bodega Nueva');
+
+  await phone.expectRole('button', 'Currency: EUR');
+});
+
+test('an edit that moves a review to a place added offline asks about a similar place', async () => {
+  const { review } = await member.publishReview();
+  const phone = await openPhone({ member, path: `/s/review/${review.id}` });
+  await chooseMenuAction(phone, 'Edit review');
+  await phone.setOffline(true);
+  await phone.tapButton(review.place.name);
+  await phone.tapButton('Add a new place');
+  await phone.fillField('Name', 'El Candil');
+  await phone.tapButton('Add place');
+  await phone.expectRole('button', 'El Candil');
+  await phone.setOffline(false);
+
+  await phone.tapButton('Save changes');
+  await phone.tapButton(/^Bar Candil/);
+
+  await expect.poll(() => listOwnReviews(member)).toMatchObject([{ place: { id: place.id } }]);
 });

@@ -110,3 +110,16 @@ test('a request that gets no answer shows a skeleton, and an error with Retry af
   await phone.expectText('Platazo is taking too long to answer.');
   expect(await phone.getByRole('button', 'Retry').count()).toBe(1);
 });
+
+test('"Use another account" restarts sign-in and keeps the tap that opened it', async () => {
+  const member = await server.createMember();
+  await publishNearby(await server.createMember());
+  const phone = await openPhone();
+  await phone.getByRole('checkbox', /Like/).click();
+  await signIn(phone, server, 'mistyped@example.test');
+
+  await phone.tapButton('Use another account');
+  await signIn(phone, server, member.email);
+
+  await expect.poll(() => server.query('select user_id from likes')).toEqual([{ user_id: member.id }]);
+});

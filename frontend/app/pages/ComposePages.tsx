@@ -1,8 +1,12 @@
+import { normalizeDishName } from '@platazo/contract';
+import findLast from 'lodash/findLast';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../src/components/PageHeader';
 import { QueryFallbackPage } from '../../src/components/QueryState';
 import { useDish, usePlace, useReview } from '../../src/data/queries/entities';
+import { selectOwnDrafts, useAppSelector } from '../../src/data/store';
+import type { Draft } from '../../src/data/store/drafts';
 import { Composer } from '../../src/features/posting/Composer';
 import { ReviewEditor } from '../../src/features/posting/ReviewEditor';
 import { createReviewValues, getDishValues } from '../../src/features/review-form/review-values';
@@ -15,20 +19,33 @@ function StackedComposer(props: Pick<ComponentProps<typeof Composer>, 'initialDr
   return <Composer header={<PageHeader title={t('post.title')} />} onDone={navigation.goBack} {...props} />;
 }
 
+/** The newest matching draft, which a page continues instead of starting a second one. */
+function useMatchingDraftId(isMatch: (draft: Draft) => boolean): string | undefined {
+  return useAppSelector((state) => findLast(selectOwnDrafts(state), isMatch)?.id);
+}
+
 export function ReviewDishPage({ route }: PageProps<'ReviewDish'>) {
   const query = useDish(route.params.id);
-  if (!query.data) return <QueryFallbackPage query={query} skeleton="rows" />;
+  const dish = query.data;
+  const draftId = useMatchingDraftId(
+    ({ values }) =>
+      values.place?.id === dish?.placeId && normalizeDishName(values.dishName) === dish?.nameNorm,
+  );
+  if (!dish) return <QueryFallbackPage query={query} skeleton="rows" />;
   return (
     <StackedComposer
-      initialValues={{ ...createReviewValues(query.data.place), ...getDishValues(query.data) }}
+      initialDraftId={draftId}
+      initialValues={{ ...createReviewValues(dish.place), ...getDishValues(dish) }}
     />
   );
 }
 
 export function PostAtPlacePage({ route }: PageProps<'PostAtPlace'>) {
   const query = usePlace(route.params.id);
-  if (!query.data) return <QueryFallbackPage query={query} skeleton="rows" />;
-  return <StackedComposer initialValues={createReviewValues(query.data)} />;
+  const place = query.data;
+  const draftId = useMatchingDraftId(({ isOpen, values }) => isOpen && values.place?.id === place?.id);
+  if (!place) return <QueryFallbackPage query={query} skeleton="rows" />;
+  return <StackedComposer initialDraftId={draftId} initialValues={createReviewValues(place)} />;
 }
 
 export function EditDraftPage({ route }: PageProps<'EditDraft'>) {

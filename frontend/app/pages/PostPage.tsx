@@ -7,11 +7,13 @@ import { selectOwnDrafts, useAppSelector, useMember } from '../../src/data/store
 import { Composer } from '../../src/features/posting/Composer';
 import { SignInPrompt } from '../../src/features/sign-in/SignInPrompt';
 import { useAppNavigation } from '../../src/navigation/useAppNavigation';
+import { useIsTabSelected } from '../../src/navigation/useIsTabSelected';
 
 export function PostPage() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isMember = useMember() !== null;
+  const isTabSelected = useIsTabSelected('Post');
   const draftCount = useAppSelector((state) => selectOwnDrafts(state).length);
   const openDraftId = useAppSelector((state) => findLast(selectOwnDrafts(state), 'isOpen')?.id);
 
@@ -22,7 +24,8 @@ export function PostPage() {
       )}
     </PageHeader>
   );
-  if (isMember) return <Composer header={header} initialDraftId={openDraftId} />;
+  if (isMember)
+    return <Composer header={header} initialDraftId={openDraftId} isInBackground={!isTabSelected} />;
   return (
     <Page>
       {header}

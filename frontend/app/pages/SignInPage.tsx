@@ -7,14 +7,15 @@ import { HandleStep } from '../../src/features/sign-in/HandleStep';
 import { takePendingAction } from '../../src/features/sign-in/useMemberAction';
 import type { PageProps } from '../../src/navigation/routes';
 
+const EMPTY_REQUEST: { contact: Contact; isSent: boolean } = { contact: {}, isSent: false };
+
 export function SignInPage({ navigation }: PageProps<'SignIn'>) {
   const { queryClient } = useServices();
   const hasAccount = useAppSelector((state) => state.session.account !== null);
   const isMember = useMember() !== null;
-  const [request, setRequest] = useState<{ contact: Contact; isSent: boolean }>({
-    contact: {},
-    isSent: false,
-  });
+  const [request, setRequest] = useState(EMPTY_REQUEST);
+  // The code is spent, so "Use another account" returns to the first step.
+  if (hasAccount && request.isSent) setRequest(EMPTY_REQUEST);
 
   useEffect(() => {
     // Backing out drops the action that asked for sign-in.

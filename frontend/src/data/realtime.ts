@@ -15,7 +15,8 @@ export function connectRealtime({ apiUrl, queryClient }: Services, token: string
   const refreshAccount = () => invalidateEndpoints(queryClient, [endpoints.getAccount]);
 
   socket.on('feed:new', checkFeeds);
-  socket.on('activity:new', refreshActivity);
+  // The activity may be a moderator hiding or restoring the account.
+  socket.on('activity:new', () => Promise.all([refreshActivity(), refreshAccount()]));
   socket.on('follower:new', () =>
     Promise.all([
       refreshActivity(),

@@ -57,7 +57,7 @@ export async function createServices({ apiUrl, device }: AppConfiguration) {
       const token = getToken();
       return createApiClient({ apiUrl, getToken: () => token, onTokenRejected });
     },
-    enqueueToggle: createToggleQueue(),
+    enqueueToggle: createToggleQueue(queryClient),
   };
 }
 

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 export interface Toggle {
   /** Identifies the state being toggled, such as `like:<review id>`. */
   key: string;
@@ -13,30 +15,37 @@ export interface Toggle {
  * Applies each toggle at once and sends one request at a time per key, so that the last of several fast taps
  * wins. On failure it restores the last state that the server confirmed, and rejects.
  */
-export function createToggleQueue() {
-  const desiredStates = new Map<string, boolean>();
+export function createToggleQueue(queryClient: QueryClient) {
+  const shownStates = new Map<string, boolean>();
+  const sendingKeys = new Set<string>();
 
-  return async function enqueueToggle({
-    key,
-    isOn,
-    applyState,
-    sendState,
-    onConfirmed,
-  }: Toggle): Promise<void> {
-    const isAlreadySending = desiredStates.has(key);
-    desiredStates.set(key, isOn);
+  function showState({ key, applyState }: Toggle, isOn: boolean): void {
+    shownStates.set(key, isOn);
     applyState(isOn);
-    if (isAlreadySending) return;
+    // A request in flight, such as a feed's next page, ends by writing the older state back to the cache.
+    for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+      query.promise?.then(
+        () => applyState(shownStates.get(key) ?? isOn),
+        () => undefined,
+      );
+    }
+  }
 
+  return async function enqueueToggle(toggle: Toggle): Promise<void> {
+    const { key, isOn, sendState, onConfirmed } = toggle;
+    showState(toggle, isOn);
+    if (sendingKeys.has(key)) return;
+
+    sendingKeys.add(key);
     let confirmedState = !isOn;
     try {
-      while (desiredStates.get(key) !== confirmedState) {
+      while (shownStates.get(key) !== confirmedState) {
         await sendState(!confirmedState);
         confirmedState = !confirmedState;
       }
     } finally {
-      desiredStates.delete(key);
-      applyState(confirmedState);
+      sendingKeys.delete(key);
+      showState(toggle, confirmedState);
     }
     onConfirmed?.();
   };

@@ -87,9 +87,14 @@ export const en = {
     nearby: 'Recent nearby',
     region: 'A little further',
   },
+  deniedDiet: {
+    gluten_free: 'Not gluten-free',
+    halal: 'Not halal',
+    vegan: 'Not vegan',
+    vegetarian: 'Not vegetarian',
+  },
   diet: {
     advice: 'Diet tags come from diners. If you have an allergy, ask the staff.',
-    denied: 'Not {{tag}}',
     dinerCount_one: '{{count}} diner',
     dinerCount_other: '{{count}} diners',
   },
@@ -185,6 +190,7 @@ export const en = {
     edit: 'Edit list',
     emptyListMessage: 'Open any dish and tap “Add to list”.',
     emptyListTitle: 'No dishes here yet',
+    full: '“{{title}}” is full. Choose another list.',
     listSaved: 'List saved',
     makePublic: 'Make public and share',
     makePublicMessage: 'Only public lists can be shared. It will also show on your profile.',
@@ -256,7 +262,7 @@ export const en = {
   },
   newPlace: {
     address: 'Street address (optional)',
-    atMyPosition: 'It will be placed where you are now.',
+    atMyPosition: 'It will be placed at your position.',
     different: 'No, a different place',
     imprecise: 'Your position is only approximate. Move the map, or allow precise location.',
     moveMap: 'Move the map until the pin is on the door.',
@@ -268,6 +274,7 @@ export const en = {
     similarTitle: 'Already on Platazo?',
     submit: 'Add place',
     title: 'New place',
+    useLastPosition: 'Use my last position',
   },
   onboarding: {
     guest: 'Continue as guest',

@@ -1,4 +1,4 @@
-import type { Locator } from 'playwright-core';
+import type { Locator, Route } from 'playwright-core';
 import { moveNorth } from '../../support/client';
 import { createPhoto } from '../../support/photos';
 import type { TestMember, TestServer } from '../../support/server';
@@ -34,6 +34,15 @@ export const listOwnReviews = async (member: TestMember): Promise<any[]> =>
 /** Returns the lines of each element that match `pattern`, in screen order. */
 export async function readMatches(locator: Locator, pattern: RegExp): Promise<string[]> {
   return (await locator.allInnerTexts()).flatMap((text) => pattern.exec(text)?.[0] ?? []);
+}
+
+/** Keeps the first request to `url` from the server. `heldRoute` resolves when the app makes it. */
+export async function holdRequest({ page }: Phone, url: string | RegExp) {
+  let resolveRoute: (route: Route) => void;
+  const heldRoute = new Promise<Route>((resolve) => (resolveRoute = resolve));
+  let requestCount = 0;
+  await page.route(url, (route) => (++requestCount === 1 ? resolveRoute(route) : route.fallback()));
+  return { heldRoute };
 }
 
 export async function requestCode(phone: Phone, email: string) {

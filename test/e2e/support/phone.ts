@@ -13,6 +13,7 @@ export interface PhoneOptions {
   /** Shows onboarding, which is otherwise skipped. */
   isFreshInstall?: boolean;
   deviceLanguage?: 'en' | 'es';
+  deviceRegion?: string;
   width?: number;
   deviceScaleFactor?: number;
   location?: 'madrid' | 'browser' | 'denied';
@@ -41,13 +42,13 @@ export async function createPhone(
   { previewUrl, apiUrl }: { previewUrl: string; apiUrl: string },
   options: PhoneOptions,
 ) {
-  const { path = '/', width = 390, deviceLanguage = 'en', deviceScaleFactor } = options;
+  const { path = '/', width = 390, deviceLanguage = 'en', deviceRegion = 'ES', deviceScaleFactor } = options;
   const context = await browser.newContext({
     baseURL: previewUrl,
     viewport: { width, height: width < 360 ? 640 : 844 },
     deviceScaleFactor,
     hasTouch: true,
-    locale: `${deviceLanguage}-ES`,
+    locale: `${deviceLanguage}-${deviceRegion}`,
     storageState: {
       cookies: [],
       origins: [{ origin: previewUrl, localStorage: await buildStorage(apiUrl, options) }],

@@ -11,6 +11,7 @@ import Constants from 'expo-constants';
 import orderBy from 'lodash/orderBy';
 import { isUnavailableError } from '../request-error';
 import { observeStore, type AppStore } from '../store';
+import { selectMember } from '../store/session';
 
 // Android cannot read a row over 2 MB, and one UTF-16 code unit takes at most three bytes in UTF-8.
 const MAX_CACHE_LENGTH = 600_000;
@@ -30,6 +31,7 @@ const PERSISTED_PATHS = new Set<unknown>(
     endpoints.getReview,
     endpoints.translateReview,
     endpoints.searchPlaces,
+    endpoints.getNearestArea,
   ].map((endpoint) => endpoint.path),
 );
 
@@ -75,7 +77,7 @@ function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
   return PERSISTED_PATHS.has(queryKey[0]) && state.data !== undefined && !isUnavailableError(state.error);
 }
 
-/** Restores and saves the cache of the current account, and erases it when the account changes. */
+/** Restores and saves the cache of the current member, and erases it when the member changes. */
 export async function persistQueryCache(queryClient: QueryClient, store: AppStore): Promise<void> {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -86,7 +88,7 @@ export async function persistQueryCache(queryClient: QueryClient, store: AppStor
     queryClient,
     persister,
     maxAge: MAX_CACHE_AGE_MS,
-    buster: `${Constants.expoConfig?.version}:${store.getState().session.account?.id ?? 'guest'}`,
+    buster: `${Constants.expoConfig?.version}:${selectMember(store.getState())?.id ?? 'guest'}`,
     dehydrateOptions: { shouldDehydrateQuery },
   });
 
@@ -97,12 +99,12 @@ export async function persistQueryCache(queryClient: QueryClient, store: AppStor
 
   observeStore(
     store,
-    (state) => state.session.account?.id,
-    (_accountId, previousAccountId) => {
+    (state) => selectMember(state)?.id,
+    (_memberId, previousMemberId) => {
       unsubscribe();
       void persister.removeClient();
-      // A guest's data is public, so it may stay on screen while it is refetched for the account.
-      if (previousAccountId) queryClient.clear();
+      // A guest's data is public, so it may stay on screen while it is refetched for the member.
+      if (previousMemberId) queryClient.clear();
       else void queryClient.invalidateQueries();
       unsubscribe = persistQueryClientSubscribe(buildOptions());
     },

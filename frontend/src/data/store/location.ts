@@ -5,9 +5,16 @@ interface LocationState {
   status: 'locating' | 'located' | 'denied' | 'timed_out';
   fix: LocationFix | null;
   isApproximate: boolean;
+  /** Whether any fix has arrived since launch. */
+  hasLocated: boolean;
 }
 
-const initialState: LocationState = { status: 'locating', fix: null, isApproximate: false };
+const initialState: LocationState = {
+  status: 'locating',
+  fix: null,
+  isApproximate: false,
+  hasLocated: false,
+};
 
 export const locationSlice = createSlice({
   name: 'location',

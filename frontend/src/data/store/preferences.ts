@@ -13,6 +13,8 @@ export interface PreferencesState {
   chosenArea: Area | null;
   /** Stands in at launch until the first fix, so that saved feeds show at once. */
   lastPosition: Position | null;
+  /** Follows `lastPosition` in steps of a few kilometers. */
+  coarsePosition: Position | null;
 }
 
 const initialState: PreferencesState = {
@@ -23,6 +25,7 @@ const initialState: PreferencesState = {
   savesPhotosToLibrary: false,
   chosenArea: null,
   lastPosition: null,
+  coarsePosition: null,
 };
 
 export const preferencesSlice = createSlice({

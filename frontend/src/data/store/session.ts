@@ -6,11 +6,15 @@ export interface SessionState {
   account: Account | null;
   /** Whether the last session ended because the server rejected its token. */
   hasExpired: boolean;
-  /** Counts ended sessions. The pages remount when it changes, so that none keeps the last account's state. */
+  /** Counts members' ended sessions. The pages remount when it changes, so that none keeps the last account's state. */
   generation: number;
 }
 
 const initialState: SessionState = { token: null, account: null, hasExpired: false, generation: 0 };
+
+/** The account once it has a handle and has accepted the terms. Until then the user browses as a guest. */
+const getMember = ({ account }: SessionState) =>
+  account?.handle && account.hasAcceptedTerms ? account : null;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -29,13 +33,10 @@ export const sessionSlice = createSlice({
     endSession: (state, { payload }: PayloadAction<{ hasExpired: boolean }>) => ({
       ...initialState,
       ...payload,
-      generation: state.generation + 1,
+      generation: getMember(state) ? state.generation + 1 : state.generation,
     }),
   },
-  selectors: {
-    /** The account once it has a handle and has accepted the terms. Until then the user browses as a guest. */
-    selectMember: ({ account }) => (account?.handle && account.hasAcceptedTerms ? account : null),
-  },
+  selectors: { selectMember: getMember },
 });
 
 export const { startSession, setAccount, endSession } = sessionSlice.actions;

@@ -1,4 +1,5 @@
-import { computeDistanceKm } from '@platazo/contract';
+import { computeDistanceKm, type Position } from '@platazo/contract';
+import { onlineManager } from '@tanstack/react-query';
 import type { Services } from '../../data/services';
 import { updateLocation } from '../../data/store/location';
 import { updatePreferences } from '../../data/store/preferences';
@@ -7,6 +8,7 @@ import type { LocationFix } from '../../device';
 const FIX_TIMEOUT_MS = 5000;
 // Smaller movements are GPS noise, and each new position refetches every nearby query.
 const MIN_MOVEMENT_KM = 0.03;
+const MIN_COARSE_MOVEMENT_KM = 3;
 
 /** Updates the stored position. Resolves to the current fix, or to null when access is denied or it times out. */
 export async function locateDevice(
@@ -14,16 +16,23 @@ export async function locateDevice(
   { canPrompt }: { canPrompt: boolean },
 ): Promise<LocationFix | null> {
   function storeFix(fix: LocationFix): LocationFix {
-    const { lastPosition } = store.getState().preferences;
-    if (!lastPosition || computeDistanceKm(lastPosition, fix) > MIN_MOVEMENT_KM) {
-      store.dispatch(updatePreferences({ lastPosition: { lat: fix.lat, lng: fix.lng } }));
-    }
-    store.dispatch(updateLocation({ status: 'located', fix }));
+    const { lastPosition, coarsePosition } = store.getState().preferences;
+    const position = { lat: fix.lat, lng: fix.lng };
+    const hasMoved = (origin: Position | null, minDistanceKm: number) =>
+      !origin || computeDistanceKm(origin, position) > minDistanceKm;
+    if (hasMoved(lastPosition, MIN_MOVEMENT_KM))
+      store.dispatch(updatePreferences({ lastPosition: position }));
+    if (hasMoved(coarsePosition, MIN_COARSE_MOVEMENT_KM))
+      store.dispatch(updatePreferences({ coarsePosition: position }));
+    store.dispatch(updateLocation({ status: 'located', fix, hasLocated: true }));
     return fix;
   }
 
   function clearFix(status: 'denied' | 'timed_out'): null {
-    store.dispatch(updatePreferences({ lastPosition: null }));
+    // Indoors a fix often times out. The area stays if it is from this launch, or if no town can be looked up.
+    const keepsArea =
+      status === 'timed_out' && (store.getState().location.hasLocated || !onlineManager.isOnline());
+    if (!keepsArea) store.dispatch(updatePreferences({ lastPosition: null, coarsePosition: null }));
     store.dispatch(updateLocation({ status, fix: null }));
     return null;
   }

@@ -22,9 +22,9 @@ export function useIsAreaPending(): boolean {
   );
 }
 
-/** The area rounded to about a kilometer, so that a short walk does not reload a feed. */
+/** The area for feeds. It ignores a short walk, which would reload a feed and miss its offline copy. */
 export function useCoarseAreaQuery(): Partial<Position> {
-  const position = useAreaPosition();
+  const position = useAppSelector(({ preferences }) => preferences.chosenArea ?? preferences.coarsePosition);
   return position ? { lat: round(position.lat, 2), lng: round(position.lng, 2) } : {};
 }
 

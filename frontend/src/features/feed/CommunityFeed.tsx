@@ -10,6 +10,7 @@ import { invalidateEndpoints } from '../../data/queries/cache';
 import { useApiQuery } from '../../data/queries/useApiQuery';
 import { usePagedQuery } from '../../data/queries/usePagedQuery';
 import { useServices } from '../../data/services';
+import { useAppSelector } from '../../data/store';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AreaControl } from '../area/AreaControl';
 import { useAreaPosition, useCoarseAreaQuery } from '../area/useArea';
@@ -55,6 +56,7 @@ export function CommunityFeed() {
   const { queryClient } = useServices();
   const navigation = useAppNavigation();
   const area = useCoarseAreaQuery();
+  const chosenAreaName = useAppSelector((state) => state.preferences.chosenArea?.name);
   const query = usePagedQuery(
     endpoints.getCommunityFeed,
     { query: area },
@@ -63,6 +65,8 @@ export function CommunityFeed() {
   const newest = useApiQuery(endpoints.getCommunityFeed, { query: { ...area, limit: 1 } });
   return (
     <FeedList
+      // Another town starts from the top.
+      key={chosenAreaName}
       query={query}
       newestReview={newest.data?.items[0]}
       onRefresh={() => invalidateEndpoints(queryClient, DISCOVERY_ENDPOINTS, 'single')}

@@ -1,4 +1,4 @@
-import { endpoints, type Review } from '@platazo/contract';
+import { endpoints, type EndpointResponse, type Review } from '@platazo/contract';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,8 +7,10 @@ import { CheckRow, MenuRow } from '../../components/MenuRow';
 import { QueryFallback } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
 import { useDisclosure } from '../../components/useDisclosure';
-import { useWrite } from '../../components/useWrite';
+import { buildQueryKey } from '../../data/queries/cache';
 import { useApiQuery } from '../../data/queries/useApiQuery';
+import { useServices } from '../../data/services';
+import { useMemberToggle } from '../sign-in/useMemberToggle';
 import { ListFormSheet } from './ListFormSheet';
 import { VISIBILITY_ICONS } from './ListRow';
 import { useListActions } from './useListActions';
@@ -16,22 +18,30 @@ import { useListActions } from './useListActions';
 export function AddToListSheet({ dish, onClose }: { dish: Review['dish']; onClose: () => void }) {
   const { t } = useTranslation();
   const { addDish, removeDish, refreshLists } = useListActions();
-  const query = useApiQuery(endpoints.listOwnLists, { query: { dishId: dish.id } });
+  const { queryClient } = useServices();
+  const runToggle = useMemberToggle();
+  const input = { query: { dishId: dish.id } };
+  const query = useApiQuery(endpoints.listOwnLists, input);
   const newListSheet = useDisclosure();
-  const setMembership = useWrite(
-    async ({ listId, containsDish }: { listId: string; containsDish: boolean }) => {
-      await (containsDish ? addDish(listId, dish.id) : removeDish(listId, dish.id));
-      await refreshLists();
-    },
-  );
+
+  const setMembership = (listId: string, isOn: boolean) =>
+    runToggle({
+      key: `list-item:${listId}:${dish.id}`,
+      isOn,
+      sendState: (containsDish) => (containsDish ? addDish(listId, dish.id) : removeDish(listId, dish.id)),
+      applyState: (containsDish) =>
+        queryClient.setQueryData<EndpointResponse<typeof endpoints.listOwnLists>>(
+          buildQueryKey(endpoints.listOwnLists, input),
+          (data) =>
+            data && {
+              items: data.items.map((list) => (list.id === listId ? { ...list, containsDish } : list)),
+            },
+        ),
+      onConfirmed: refreshLists,
+    });
 
   if (newListSheet.isOpen) {
-    return (
-      <ListFormSheet
-        onSaved={(list) => setMembership.run({ listId: list.id, containsDish: true })}
-        onClose={newListSheet.close}
-      />
-    );
+    return <ListFormSheet onSaved={(list) => setMembership(list.id, true)} onClose={newListSheet.close} />;
   }
   // The server orders by last change, which would move a row as soon as it is tapped.
   const lists = sortBy(query.data?.items, 'createdAt').reverse();
@@ -53,7 +63,7 @@ export function AddToListSheet({ dish, onClose }: { dish: Review['dish']; onClos
             label={list.title}
             description={t('common.dishCount', { count: list.itemCount })}
             isChecked={list.containsDish}
-            onPress={() => setMembership.run({ listId: list.id, containsDish: !list.containsDish })}
+            onPress={() => setMembership(list.id, !list.containsDish)}
           />
         ))}
       </Column>

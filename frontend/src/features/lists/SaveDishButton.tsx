@@ -1,4 +1,4 @@
-import type { Review } from '@platazo/contract';
+import { LIMITS, type Review } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/Feedback';
 import { TextButton } from '../../components/TextButton';
@@ -21,6 +21,10 @@ export function SaveDishButton({ dish, isSaved }: { dish: Review['dish']; isSave
   async function saveToLastList() {
     const lists = await fetchOwnLists(dish.id);
     const lastList = lists.find((list) => list.id === store.getState().history.lastListId) ?? lists[0];
+    if (lastList && !lastList.containsDish && lastList.itemCount >= LIMITS.maxListItems) {
+      showToast({ isError: true, message: t('lists.full', { title: lastList.title }) });
+      return sheet.open();
+    }
     const list = lastList ?? (await createList({ title: t('lists.defaultTitle') }));
     await addDish(list.id, dish.id);
     showToast({

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/Feedback';
 import { useWrite } from '../../components/useWrite';
+import { buildQueryKey } from '../../data/queries/cache';
 import { useServices } from '../../data/services';
 import { useListActions } from './useListActions';
 
@@ -11,31 +12,41 @@ export type ListItem = ListDetail['items'][number];
 /** Reorders and removes items. Each change shows at once and is rolled back if the server refuses it. */
 export function useListItemEditing(list: ListDetail) {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const { showToast } = useFeedback();
   const { cacheList, refreshLists, addDish, removeDish } = useListActions();
   const pendingChangeCount = useRef(0);
+  const confirmedItems = useRef(list.items);
   const queue = useWrite((sendChange: () => Promise<void>) => sendChange(), { queueName: `list:${list.id}` });
 
-  function applyChange(items: ListItem[], previousItems: ListItem[], sendChange: () => Promise<void>): void {
-    const showItems = (shownItems: ListItem[]) =>
-      cacheList({
-        ...list,
-        itemCount: shownItems.length,
-        items: shownItems.map((item, index) => ({ ...item, rank: index + 1 })),
-      });
-    showItems(items);
+  // Undo and rollback run after `list` may have changed.
+  const getCurrentList = () =>
+    queryClient.getQueryData<ListDetail>(buildQueryKey(endpoints.getList, { params: { id: list.id } })) ??
+    list;
+
+  function showItems(items: ListItem[]): void {
+    cacheList({
+      ...getCurrentList(),
+      itemCount: items.length,
+      items: items.map((item, index) => ({ ...item, rank: index + 1 })),
+    });
+  }
+
+  function applyChange(items: ListItem[], sendChange: () => Promise<void>): void {
+    if (pendingChangeCount.current === 0) confirmedItems.current = getCurrentList().items;
     pendingChangeCount.current += 1;
+    showItems(items);
     queue.run(() =>
       sendChange()
-        .catch((error: unknown) => {
-          showItems(previousItems);
-          throw error;
+        .then(() => {
+          confirmedItems.current = items;
         })
         .finally(() => {
           pendingChangeCount.current -= 1;
-          // An earlier refetch would briefly undo the changes that are still queued.
-          if (pendingChangeCount.current === 0) void refreshLists();
+          // An earlier rollback or refetch would briefly undo the changes that are still queued.
+          if (pendingChangeCount.current > 0) return;
+          showItems(confirmedItems.current);
+          void refreshLists();
         }),
     );
   }
@@ -47,27 +58,34 @@ export function useListItemEditing(list: ListDetail) {
     });
 
   function reorderItems(items: ListItem[]): void {
-    applyChange(items, list.items, () => sendOrder(items));
+    applyChange(items, () => sendOrder(items));
+  }
+
+  function buildOrder(item: ListItem, rank: number): ListItem[] {
+    const items = getCurrentList().items.filter((other) => other.dish.id !== item.dish.id);
+    items.splice(rank - 1, 0, item);
+    return items;
   }
 
   function moveItem(item: ListItem, toRank: number): void {
-    const items = list.items.filter((other) => other.dish.id !== item.dish.id);
-    items.splice(toRank - 1, 0, item);
-    reorderItems(items);
+    reorderItems(buildOrder(item, toRank));
   }
 
-  function removeItem({ dish }: ListItem): void {
-    const remainingItems = list.items.filter((item) => item.dish.id !== dish.id);
-    const restoreItem = () =>
-      applyChange(list.items, remainingItems, async () => {
-        await addDish(list.id, dish.id);
-        await sendOrder(list.items);
-      });
-    applyChange(remainingItems, list.items, async () => {
-      await removeDish(list.id, dish.id);
+  function restoreItem(item: ListItem): void {
+    const items = buildOrder(item, item.rank);
+    applyChange(items, async () => {
+      await addDish(list.id, item.dish.id);
+      await sendOrder(items);
+    });
+  }
+
+  function removeItem(item: ListItem): void {
+    const remainingItems = getCurrentList().items.filter((other) => other.dish.id !== item.dish.id);
+    applyChange(remainingItems, async () => {
+      await removeDish(list.id, item.dish.id);
       showToast({
-        message: t('lists.removed', { name: dish.name }),
-        action: { label: t('common.undo'), onPress: restoreItem },
+        message: t('lists.removed', { name: item.dish.name }),
+        action: { label: t('common.undo'), onPress: () => restoreItem(item) },
       });
     });
   }

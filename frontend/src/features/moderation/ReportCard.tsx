@@ -98,6 +98,7 @@ export function ReportCard({ group }: { group: ReportGroup }) {
           <Button
             variant="secondary"
             label={t('moderation.dismiss')}
+            isBusy={resolve.isPending}
             onPress={() => resolve.run('dismissed')}
             style={styles.action}
           />
@@ -105,6 +106,7 @@ export function ReportCard({ group }: { group: ReportGroup }) {
             <Button
               variant="danger"
               label={t('moderation.hide')}
+              isBusy={resolve.isPending}
               onPress={() => resolve.run('hidden')}
               style={styles.action}
             />

@@ -29,14 +29,11 @@ function UploadProgress() {
 
 function PlaceQuestion({ place, similarPlaces }: { place: DraftPlace; similarPlaces: Place[] }) {
   const dispatch = useAppDispatch();
-  const answerWith = (answer: DraftPlace) =>
-    dispatch(resolveDraftPlace({ placeId: place.id, place: answer }));
   return (
     <SimilarPlaceQuestion
-      position={place}
+      place={place}
       similarPlaces={similarPlaces}
-      onSelect={answerWith}
-      onReject={() => answerWith({ ...place, isConfirmedNew: true })}
+      onAnswer={(answer) => dispatch(resolveDraftPlace({ placeId: place.id, place: answer }))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { endpoints, type Place } from '@platazo/contract';
+import { endpoints } from '@platazo/contract';
 import isEqual from 'lodash/isEqual';
 import { describeError, hasErrorCode, isTransientError } from '../../data/request-error';
 import type { Services } from '../../data/services';
@@ -13,6 +13,7 @@ import {
   type DraftFailure,
   type PublishResult,
 } from '../../data/store/drafts';
+import { getSimilarPlaces } from '../place-picker/create-place';
 import { PhotoMissingError, prepareReviewFields, uploadStoredPhoto } from './upload';
 
 /** Sends the place, the photo and the review. Each carries an id from the draft, so any step can be repeated. */
@@ -43,8 +44,8 @@ async function publishDraft(
 function classifyFailure(error: unknown): DraftFailure {
   if (error instanceof PhotoMissingError) return { type: 'photo_missing' };
   if (hasErrorCode(error, 'already_reviewed')) return { type: 'already_reviewed' };
-  if (hasErrorCode(error, 'similar_place'))
-    return { type: 'similar_place', places: error.details.places as Place[] };
+  const places = getSimilarPlaces(error);
+  if (places) return { type: 'similar_place', places };
   return { type: isTransientError(error) ? 'transient' : 'rejected', message: describeError(error) };
 }
 

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FullScreenOverlay } from '../../components/FullScreenOverlay';
 import { PageScroll } from '../../components/Page';
-import { Sheet } from '../../components/Sheet';
 import { FieldError, TextField } from '../../components/TextField';
 import { useDiscardConfirmation } from '../../components/useDiscardGuard';
 import { useWrite } from '../../components/useWrite';
 import { useSchemaForm } from '../../data/forms';
-import { hasErrorCode, isTransientError } from '../../data/request-error';
+import { isTransientError } from '../../data/request-error';
 import { useServices } from '../../data/services';
 import { useAppSelector } from '../../data/store';
 import type { DraftPlace } from '../../data/store/drafts';
-import { createDraftPlace } from './create-place';
+import { createDraftPlace, getSimilarPlaces } from './create-place';
+import { findNearbyCountry } from './nearby-country';
 import { PinPicker, selectPrecisePosition } from './PinPicker';
-import { SimilarPlaceQuestion } from './SimilarPlaceQuestion';
+import { SimilarPlaceSheet } from './SimilarPlaceQuestion';
 
 interface NewPlaceFormProps {
   initialName: string;
@@ -26,7 +26,7 @@ interface NewPlaceFormProps {
 
 export function NewPlaceForm({ initialName, onSelect, onClose }: NewPlaceFormProps) {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const [placeId] = useState(randomUUID);
   const [question, setQuestion] = useState<{ place: DraftPlace; similarPlaces: Place[] } | null>(null);
   // With another town chosen, the user is probably not at the place.
@@ -36,15 +36,15 @@ export function NewPlaceForm({ initialName, onSelect, onClose }: NewPlaceFormPro
 
   async function submitPlace(place: DraftPlace): Promise<void> {
     await createDraftPlace(api, place).then(onSelect, (error: unknown) => {
-      if (hasErrorCode(error, 'similar_place'))
-        return setQuestion({ place, similarPlaces: error.details.places as Place[] });
+      const similarPlaces = getSimilarPlaces(error);
+      if (similarPlaces) return setQuestion({ place, similarPlaces });
       // Without a connection the place stays in the draft, and the outbox creates it.
       if (isTransientError(error)) return onSelect(place);
       throw error;
     });
   }
 
-  const confirmNewPlace = useWrite((place: DraftPlace) => submitPlace({ ...place, isConfirmedNew: true }));
+  const confirmNewPlace = useWrite(submitPlace);
   const form = useSchemaForm({
     schema: newPlaceSchema,
     initialValues: {
@@ -63,7 +63,7 @@ export function NewPlaceForm({ initialName, onSelect, onClose }: NewPlaceFormPro
         address: address ?? '',
         postalCode: postalCode ?? '',
         city: '',
-        country: null,
+        country: findNearbyCountry(queryClient, { lat, lng }),
         dishCount: 0,
         isNew: true,
       }),
@@ -104,14 +104,11 @@ export function NewPlaceForm({ initialName, onSelect, onClose }: NewPlaceFormPro
         </PageScroll>
       </FullScreenOverlay>
       {question && (
-        <Sheet title={t('newPlace.similarTitle')} onClose={() => setQuestion(null)}>
-          <SimilarPlaceQuestion
-            position={question.place}
-            similarPlaces={question.similarPlaces}
-            onSelect={onSelect}
-            onReject={() => confirmNewPlace.run(question.place)}
-          />
-        </Sheet>
+        <SimilarPlaceSheet
+          {...question}
+          onAnswer={(place) => (place.isNew ? confirmNewPlace.run(place) : onSelect(place))}
+          onClose={() => setQuestion(null)}
+        />
       )}
     </>
   );

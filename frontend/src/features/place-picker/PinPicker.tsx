@@ -9,7 +9,8 @@ import { Section } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { FieldError, fieldStyles } from '../../components/TextField';
 import { useServices } from '../../data/services';
-import type { AppState } from '../../data/store';
+import { useAppSelector, type AppState } from '../../data/store';
+import { useIsOnline } from '../../data/useIsOnline';
 import type { MapCamera, MapRegion } from '../../device';
 import { AreaControl } from '../area/AreaControl';
 import { useLocateMe } from '../area/useLocateMe';
@@ -37,18 +38,28 @@ export function PinPicker({ position, error, onChange }: PinPickerProps) {
   const { store } = useServices();
   const { showToast } = useFeedback();
   const map = useMapAvailability();
+  // Offline the map is probably blank, and a slip on it would move the pin off the device's position.
+  const [skipsMap] = useState(!useIsOnline() && position !== null);
+  const showsMap = map.isAvailable && !skipsMap;
   const [fixCamera, setFixCamera] = useState<MapCamera | null>(
     position && { center: position, zoom: MAP_ZOOM.street },
   );
   const { camera, moveCamera } = useAreaCamera(fixCamera);
+  const lastKnownPosition = useAppSelector(({ location, preferences }) =>
+    location.status === 'timed_out' && !location.isApproximate ? preferences.lastPosition : null,
+  );
 
-  const locateMe = useLocateMe(() => {
-    const center = selectPrecisePosition(store.getState());
-    if (!center) return showToast({ isError: true, message: t('newPlace.imprecise') });
+  function movePin(center: Position) {
     const newCamera = { center, zoom: MAP_ZOOM.street };
     setFixCamera(newCamera);
     moveCamera(newCamera);
     onChange(center);
+  }
+
+  const locateMe = useLocateMe(() => {
+    const center = selectPrecisePosition(store.getState());
+    if (center) movePin(center);
+    else showToast({ isError: true, message: t('newPlace.imprecise') });
   });
 
   // The center of a town only opens the map: it becomes the pin once the user has moved it.
@@ -61,7 +72,7 @@ export function PinPicker({ position, error, onChange }: PinPickerProps) {
   const hintWithoutMap = position ? t('newPlace.atMyPosition') : t('newPlace.needsPosition');
   return (
     <Section title={t('newPlace.position')}>
-      {map.isAvailable && camera && (
+      {showsMap && camera && (
         <Panel
           testID="pin-map"
           layout="flush"
@@ -76,10 +87,17 @@ export function PinPicker({ position, error, onChange }: PinPickerProps) {
           <PlaceMarker />
         </Panel>
       )}
-      <Text variant="caption">{map.isAvailable ? t('newPlace.moveMap') : hintWithoutMap}</Text>
+      <Text variant="caption">{showsMap ? t('newPlace.moveMap') : hintWithoutMap}</Text>
       <ChipGroup>
         <Chip icon="locate" label={t('area.useMyPosition')} onPress={locateMe.run} />
-        {map.isAvailable && <AreaControl />}
+        {lastKnownPosition && (
+          <Chip
+            icon="time-outline"
+            label={t('newPlace.useLastPosition')}
+            onPress={() => movePin(lastKnownPosition)}
+          />
+        )}
+        {showsMap && <AreaControl />}
       </ChipGroup>
       <FieldError message={error} />
     </Section>

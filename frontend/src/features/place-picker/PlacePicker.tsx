@@ -26,6 +26,7 @@ import { NewPlaceForm } from './NewPlaceForm';
 
 const SHOWN_RECENT_COUNT = 3;
 const SHOWN_CACHED_COUNT = 20;
+const NEARBY_RADIUS_KM = 25;
 
 interface PlacePickerProps {
   onSelect: (place: DraftPlace) => void;
@@ -58,10 +59,14 @@ function usePlaceChoices(q: string, position: Position | null) {
         (place) => position && computeDistanceKm(position, place),
       ).slice(0, SHOWN_CACHED_COUNT)
     : query.data?.items;
+  const isInRange = (place: Place) =>
+    q !== '' || !position || computeDistanceKm(position, place) <= NEARBY_RADIUS_KM;
   return {
     recentPlaces,
     isUnreachable,
-    otherPlaces: foundPlaces?.filter((place) => !recentPlaces.some((recent) => recent.id === place.id)),
+    otherPlaces: foundPlaces?.filter(
+      (place) => isInRange(place) && !recentPlaces.some((recent) => recent.id === place.id),
+    ),
   };
 }
 

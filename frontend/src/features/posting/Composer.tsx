@@ -13,10 +13,12 @@ interface ComposerProps {
   initialValues?: ReviewValues;
   /** Replaces starting a blank form when the user has finished. */
   onDone?: () => void;
+  /** The user is on another tab, so a submitted post gives way to a blank form. */
+  isInBackground?: boolean;
 }
 
 /** One post from the blank form to its publication, and then the next. */
-export function Composer({ header, initialDraftId, initialValues, onDone }: ComposerProps) {
+export function Composer({ header, initialDraftId, initialValues, onDone, isInBackground }: ComposerProps) {
   const member = useMember();
   const [{ draftId, presetValues }, setPost] = useState(() => ({
     draftId: initialDraftId ?? randomUUID(),
@@ -30,6 +32,7 @@ export function Composer({ header, initialDraftId, initialValues, onDone }: Comp
     setPost({ draftId: randomUUID(), presetValues: createReviewValues(place) });
   const finishPost = onDone ?? (() => startPost(null));
   const isSubmitted = result !== undefined || draft?.isQueued || draft?.status === 'failed';
+  if (isSubmitted && isInBackground) startPost(null);
   if (isSubmitted)
     return (
       <PublishOutcome

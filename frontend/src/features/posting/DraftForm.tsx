@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/Feedback';
 import { Notice } from '../../components/Notice';
 import { PageSection } from '../../components/Page';
-import { useAppDispatch, useAppSelector } from '../../data/store';
+import { useServices } from '../../data/services';
+import { useAppSelector } from '../../data/store';
 import { QUEUED_DRAFT, saveDraft, updateDraft, type ReviewValues } from '../../data/store/drafts';
 import { addRecentPlace } from '../../data/store/history';
+import { HiddenAccountNotice } from '../moderation/HiddenAccountNotice';
 import { ReviewForm } from '../review-form/ReviewForm';
 
 interface DraftFormProps {
@@ -20,12 +22,14 @@ interface DraftFormProps {
 /** The review form, autosaved to a draft on every change. */
 export function DraftForm({ draftId: id, ownerId, presetValues, header, onSaved }: DraftFormProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useServices().store;
   const { showToast } = useFeedback();
   const storedValues = useAppSelector((state) => state.drafts.byId[id]?.values);
   const hasStorageFailed = useAppSelector((state) => state.drafts.hasStorageFailed);
 
-  function storeValues(values: ReviewValues) {
+  // Reads the store, because a slow photo or place can arrive after other fields have changed.
+  function storeValues(changes: Partial<ReviewValues>) {
+    const values = { ...(getState().drafts.byId[id]?.values ?? presetValues), ...changes };
     dispatch(saveDraft({ id, ownerId, values, updatedAt: Date.now() }));
   }
 
@@ -51,6 +55,7 @@ export function DraftForm({ draftId: id, ownerId, presetValues, header, onSaved 
       header={
         <>
           {header}
+          <HiddenAccountNotice />
           {hasStorageFailed && storageWarning}
         </>
       }

@@ -1,7 +1,6 @@
 import {
   CUISINE_LABELS,
   CUISINES,
-  DIET_TAG_LABELS,
   LIMITS,
   PORTION_LABELS,
   PORTIONS,
@@ -78,7 +77,7 @@ export function OptionalFields({
               <Chip
                 key={tag}
                 kind="toggle"
-                label={t('diet.denied', { tag: DIET_TAG_LABELS[tag][language].toLowerCase() })}
+                label={t(`deniedDiet.${tag}`)}
                 isSelected={values.deniedDietTags.includes(tag)}
                 onPress={() => toggleDenial(tag)}
               />

@@ -29,7 +29,7 @@ interface ReviewFormProps {
   submitLabel: string;
   isSubmitting?: boolean;
   secondaryAction?: Action;
-  onChange: (values: ReviewValues) => void;
+  onChange: (changes: Partial<ReviewValues>) => void;
   onSubmit: (values: ReviewValues) => void;
 }
 
@@ -58,7 +58,6 @@ export function ReviewForm({
     t,
     language,
   });
-  const changeValues = (changes: Partial<ReviewValues>) => onChange({ ...enteredValues, ...changes });
 
   function submitForm() {
     Keyboard.dismiss();
@@ -74,7 +73,7 @@ export function ReviewForm({
     fieldOffsets.current[field] = event.nativeEvent.layout.y;
   }
 
-  const fieldProps = { values, errors: showsErrors ? errors : {}, onChange: changeValues };
+  const fieldProps = { values, errors: showsErrors ? errors : {}, onChange };
   const footer = (
     <Row>
       {secondaryAction && <Button variant="secondary" {...secondaryAction} style={styles.secondaryButton} />}
@@ -94,7 +93,7 @@ export function ReviewForm({
               placeholder={t('post.dishPrompt')}
               value={values.dishName}
               error={fieldProps.errors.dishName}
-              onChangeText={(dishName) => changeValues({ dishName })}
+              onChangeText={(dishName) => onChange({ dishName })}
             />
           </Column>
         </Row>
@@ -105,7 +104,7 @@ export function ReviewForm({
                 key={dish.id}
                 label={dish.name}
                 isSelected={dish === existingDish}
-                onPress={() => changeValues(getDishValues(dish))}
+                onPress={() => onChange(getDishValues(dish))}
               />
             ))}
           </ScrollingRow>

@@ -1,4 +1,4 @@
-import { CUISINE_LABELS, DIET_TAG_LABELS, type Review } from '@platazo/contract';
+import { CUISINE_LABELS, type Review } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
@@ -21,11 +21,7 @@ export function ReviewFacts({ review }: { review: Review }) {
         {review.cuisine && <Badge label={CUISINE_LABELS[review.cuisine][language]} />}
         <DietBadges tags={review.dietTags} />
         {review.deniedDietTags.map((tag) => (
-          <Badge
-            key={tag}
-            tone="danger"
-            label={t('diet.denied', { tag: DIET_TAG_LABELS[tag][language].toLowerCase() })}
-          />
+          <Badge key={tag} tone="danger" label={t(`deniedDiet.${tag}`)} />
         ))}
       </Row>
       <Text variant="caption">{dates}</Text>
