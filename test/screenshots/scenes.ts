@@ -96,7 +96,7 @@ const fillPost = chainSteps(pickPhoto, async (phone, texts, { place }) => {
 });
 
 const requestCode: Step = async (phone, texts) => {
-  await phone.tapButton(texts.signIn.title);
+  await phone.tapButton(texts.signIn.shortTitle);
   await phone.fillField(texts.signIn.email, `cook${Date.now() % 1e6}@example.test`);
   await phone.tapButton(texts.signIn.sendCode);
   await phone.expectText(texts.signIn.codeTitle);
@@ -110,7 +110,7 @@ const enterCode: Step = async (phone, texts, { getLatestCode }) => {
 
 export const SCENES: Record<string, Scene> = {
   onboarding: { user: 'guest', isFreshInstall: true },
-  'sign-in': { user: 'guest', arrange: tapButton((texts) => texts.signIn.title) },
+  'sign-in': { user: 'guest', arrange: tapButton((texts) => texts.signIn.shortTitle) },
   'sign-in-code': { user: 'guest', arrange: requestCode },
   'sign-in-handle': { user: 'guest', arrange: chainSteps(requestCode, enterCode) },
 

@@ -63,6 +63,8 @@ export function MapLibreView({ camera, markers, isStatic, onLoad, onRegionChange
   });
 
   useEffect(() => {
+    // Offline, neither the basemap nor MapLibre's worker can load from the dev server.
+    if (!navigator.onLine) return;
     const createdMap = containerRef.current && createMap(containerRef.current);
     return () => createdMap?.remove();
   }, []);

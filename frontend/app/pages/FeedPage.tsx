@@ -30,7 +30,7 @@ export function FeedPage() {
             <ActivityButton />
           </>
         ) : (
-          <Chip isSelected label={t('signIn.title')} onPress={() => navigation.openPage('SignIn')} />
+          <Chip isSelected label={t('signIn.shortTitle')} onPress={() => navigation.openPage('SignIn')} />
         )}
       </PageHeader>
       {isMember && (

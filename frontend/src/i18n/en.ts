@@ -530,6 +530,7 @@ export const en = {
     resend: 'Send a new code',
     resendIn: 'You can ask for another in {{seconds}} s',
     sendCode: 'Send code',
+    shortTitle: 'Sign in',
     title: 'Sign in',
     useAnotherAccount: 'Use another account',
     useEmail: 'Use my email instead',

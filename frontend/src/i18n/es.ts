@@ -217,7 +217,7 @@ export const es: typeof en = {
     saved: 'Guardadas',
     savedTo: 'Guardado en «{{title}}»',
     title: 'Listas',
-    titleExample: 'Las mejores tortillas del barrio',
+    titleExample: 'Las mejores tortillas',
     titleLabel: 'Título',
   },
   map: {
@@ -321,7 +321,7 @@ export const es: typeof en = {
     directions: 'Cómo llegar',
     emptyMessage: '¿Has comido aquí? Cuenta qué hay que pedir.',
     noMapsApp: 'No se ha podido abrir ninguna app de mapas.',
-    postHere: 'Publicar un plato de aquí',
+    postHere: 'Publicar plato aquí',
   },
   placePicker: {
     add: 'Añadir un sitio nuevo',
@@ -345,7 +345,7 @@ export const es: typeof en = {
     title: 'Podio',
   },
   post: {
-    addAnother: 'Añadir otro plato de aquí',
+    addAnother: 'Otro plato de aquí',
     choosePlace: 'Elige un sitio',
     currency: 'Moneda',
     currencySearch: 'Otro código, como JPY',
@@ -532,6 +532,7 @@ export const es: typeof en = {
     resend: 'Enviar otro código',
     resendIn: 'Puedes pedir otro en {{seconds}} s',
     sendCode: 'Enviar código',
+    shortTitle: 'Entrar',
     title: 'Iniciar sesión',
     useAnotherAccount: 'Usar otra cuenta',
     useEmail: 'Prefiero usar mi correo',

@@ -16,7 +16,7 @@ interface UserLinkProps {
   detail?: string;
 }
 
-export function UserLink({ user, detail = `@${user.handle}` }: UserLinkProps) {
+export function UserLink({ user, detail }: UserLinkProps) {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.openPage('Profile', { id: user.id })} style={styles.link}>
@@ -26,7 +26,7 @@ export function UserLink({ user, detail = `@${user.handle}` }: UserLinkProps) {
           {user.displayName}
         </Text>
         <Text variant="caption" numberOfLines={2}>
-          {detail}
+          {detail ?? `@${user.handle}`}
         </Text>
       </Column>
     </Touchable>

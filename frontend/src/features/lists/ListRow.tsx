@@ -2,7 +2,7 @@ import type { ListSummary } from '@platazo/contract';
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Column, Row, useContentWidth } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
@@ -12,7 +12,7 @@ import { useIsOwnUser } from '../../data/store';
 import { joinDetails } from '../../i18n/formatting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-const COVER_COUNT = 3;
+const NARROW_WIDTH = 360;
 
 export const VISIBILITY_ICONS = { public: 'earth', private: 'lock-closed' } as const;
 
@@ -20,6 +20,7 @@ export function ListRow({ list }: { list: ListSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwner = useIsOwnUser(list.ownerId);
+  const coverCount = useContentWidth() < NARROW_WIDTH ? 2 : 3;
   const details = joinDetails(
     !isOwner && `@${list.owner.handle}`,
     t('common.dishCount', { count: list.itemCount }),
@@ -31,7 +32,7 @@ export function ListRow({ list }: { list: ListSummary }) {
     <Touchable onPress={() => navigation.openPage('List', { id: list.id })}>
       <Panel layout="row">
         <Row gap="xs">
-          {range(COVER_COUNT).map((index) => (
+          {range(coverCount).map((index) => (
             <Photo
               key={index}
               source={list.coverPhotos[index] ?? { photoUrl: null }}

@@ -42,7 +42,7 @@ export function DraftActions({ draft, isInComposer }: DraftProps) {
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Chip icon="create-outline" label={t('common.edit')} onPress={editDraft} style={styles.action} />
       <Chip
         icon="trash-outline"
@@ -54,4 +54,4 @@ export function DraftActions({ draft, isInComposer }: DraftProps) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import type { Place, Position } from '@platazo/contract';
+import type { Place } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';

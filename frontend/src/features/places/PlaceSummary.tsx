@@ -1,5 +1,6 @@
 import type { Place } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -17,9 +18,9 @@ export function PlaceSummary({ place }: { place: Place }) {
       <Text role="heading" variant="title">
         {place.name}
       </Text>
-      <Row>
+      <Row wrap>
         <Icon name="location" />
-        <Column fill>
+        <Column style={styles.address}>
           {place.address !== '' && (
             <Text variant="label" color="title">
               {place.address}
@@ -34,3 +35,5 @@ export function PlaceSummary({ place }: { place: Place }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ address: { flexGrow: 1, flexBasis: 130 } });

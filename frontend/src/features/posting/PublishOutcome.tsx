@@ -62,4 +62,4 @@ export function PublishOutcome({ header, draft, result, onAddAnother, onDone }: 
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

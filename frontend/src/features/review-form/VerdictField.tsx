@@ -13,6 +13,9 @@ import { VERDICT_APPEARANCES } from '../../components/Verdict';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { FieldProps } from './review-values';
 
+// Beyond this, "Perfecto" breaks in the middle of the word on a narrow phone.
+const MAX_LABEL_SCALE = 1.2;
+
 export function VerdictField({ values, errors, onChange }: FieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -39,7 +42,7 @@ export function VerdictField({ values, errors, onChange }: FieldProps) {
               ]}
             >
               <Icon name={icon} size={26} color={contentColor} />
-              <Text variant="button" color={contentColor} isCentered>
+              <Text variant="button" color={contentColor} isCentered maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {VERDICT_LABELS[verdict][language]}
               </Text>
             </Touchable>

@@ -25,7 +25,7 @@ export const ReviewRow = memo(function ReviewRow({ review }: { review: Review })
       <Panel layout="row">
         <Photo source={review} width={64} />
         <Column fill gap="xs">
-          <Row style={styles.heading}>
+          <Row wrap style={styles.heading}>
             <Text variant="label" color="title" numberOfLines={1}>
               {review.author.displayName}
             </Text>
@@ -43,4 +43,4 @@ export const ReviewRow = memo(function ReviewRow({ review }: { review: Review })
   );
 });
 
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between', rowGap: 0 } });
