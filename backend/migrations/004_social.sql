@@ -27,7 +27,7 @@ create index on likes (review_id);
 
 create index reviews_newest on reviews (created_at desc, id desc) include (author_id) where is_visible;
 create index reviews_newest_by_author on reviews (author_id, created_at desc, id desc)
-  include (dish_id, verdict) where is_visible;
+  include (dish_id, verdict, cell) where is_visible;
 create index reviews_newest_by_cell on reviews (cell, created_at desc, id desc)
   include (author_id, lat, lng) where is_visible;
 

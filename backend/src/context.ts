@@ -1,6 +1,7 @@
 import type { Account, Language } from '@platazo/contract';
 import type { Connection } from './db/connection';
 import type { Realtime } from './realtime';
+import type { SearchIndex } from './services/search/search-index';
 
 export interface OutgoingMessage {
   to: string;
@@ -57,6 +58,7 @@ export interface PublicSettings {
 /** What routes and services depend on. */
 export interface AppContext extends Connection, Adapters, PublicSettings {
   realtime: Realtime;
+  getSearchIndex(): Promise<SearchIndex>;
 }
 
 /** The signed-in user of a request. */

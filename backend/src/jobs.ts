@@ -7,15 +7,10 @@ import { z } from 'zod';
 import type { AppContext } from './context';
 import { expireDishTrends } from './services/feed/trending';
 import { removeUnusedPhoto } from './services/photos/media';
-import { reindexOutdatedDishes } from './services/search/reindexing';
 
 const RESTART_DELAY_MS = 2000;
 
-const CRONTAB_LINES = [
-  '17 * * * * delete_expired_rows',
-  '47 * * * * expire_dish_trends',
-  '* * * * * reindex_outdated_dishes ?queue=search&jobKey=reindex',
-];
+const CRONTAB_LINES = ['17 * * * * delete_expired_rows', '47 * * * * expire_dish_trends'];
 
 const photoPayloadSchema = z.object({ storageKey: z.string() });
 
@@ -43,7 +38,6 @@ function createRunner(context: AppContext, log: FastifyBaseLogger): Promise<Runn
     taskList: {
       remove_unused_photo: (payload) =>
         removeUnusedPhoto(context, photoPayloadSchema.parse(payload).storageKey),
-      reindex_outdated_dishes: (_payload, { abortSignal }) => reindexOutdatedDishes(context.db, abortSignal),
       expire_dish_trends: () => expireDishTrends(context),
       delete_expired_rows: () => deleteExpiredRows(context),
     },

@@ -19,6 +19,7 @@ import { createSocketServer } from './http/sockets';
 import { startJobRunner } from './jobs';
 import { createRealtime } from './realtime';
 import { registerRoutes } from './routes';
+import { openSearchIndex } from './services/search/search-index';
 
 // Fastify disables both by default, which lets a stalled client hold a connection forever.
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
@@ -54,8 +55,15 @@ export async function buildServer(
     frameworkErrors: (error, request, reply) =>
       handleError(error, request, reply.header('x-request-id', request.id)),
   });
+  const getSearchIndex = await openSearchIndex(connection);
   const io = createSocketServer(app, connection);
-  const context: AppContext = { ...connection, ...adapters, ...publicSettings, realtime: createRealtime(io) };
+  const context: AppContext = {
+    ...connection,
+    ...adapters,
+    ...publicSettings,
+    realtime: createRealtime(io),
+    getSearchIndex,
+  };
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

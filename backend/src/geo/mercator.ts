@@ -10,7 +10,6 @@ export interface MapPoint {
 // The projection of a pole is infinite.
 const MAX_LATITUDE = 89.9;
 
-/** The SQL functions `tile_x` and `tile_y` use the same projection. */
 export function projectPosition({ lat, lng }: Position): MapPoint {
   const latRadians = convertToRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE));
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };

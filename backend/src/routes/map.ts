@@ -1,4 +1,4 @@
-import { endpoints } from '@platazo/contract';
+import { endpoints, type Position } from '@platazo/contract';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { AppContext } from '../context';
@@ -7,14 +7,13 @@ import { loadDishes } from '../db/dishes';
 import { buildPage } from '../db/paging';
 import { requireFound } from '../errors';
 import { registerEndpoint } from '../http/endpoint';
-import { getMapMarkers, selectPlaceMatches } from '../services/search/map-markers';
+import { getMapMarkers } from '../services/search/map-markers';
 import { buildDishMatcher } from '../services/search/matcher';
-import { decodeSortKey, selectTopDishes } from '../services/search/ranking';
-import { buildViewportRegion } from '../services/search/regions';
-import { PRIORITY_ORDER } from '../services/search/sort-orders';
+import { listPlaceMatches } from '../services/search/place-matches';
+import { getSortKey, rankDishes } from '../services/search/ranking';
+import { buildCircleRegion, buildViewportRegion } from '../services/search/regions';
 
 const PIN_DISH_COUNT = 10;
-const MAX_RANKED_CELL_COUNT = 700;
 
 export function registerMapRoutes(app: FastifyInstance, context: AppContext): void {
   registerEndpoint(app, endpoints.getMapMarkers, ({ viewerId, query }) =>
@@ -22,25 +21,21 @@ export function registerMapRoutes(app: FastifyInstance, context: AppContext): vo
   );
 
   registerEndpoint(app, endpoints.listMapDishes, async ({ viewerId, query }) => {
-    const rankedDishes = await selectTopDishes(context, {
-      matcher: await buildDishMatcher(context, viewerId, query),
-      region: buildViewportRegion(query, MAX_RANKED_CELL_COUNT),
-      order: PRIORITY_ORDER,
-      limit: query.limit + 1,
-      after: decodeSortKey(query.cursor),
-    });
-    return buildPage(rankedDishes, query.limit, (ids) => loadDishes(context, viewerId, ids));
+    const matcher = await buildDishMatcher(context, viewerId, query, buildViewportRegion(query));
+    const rankedDishes = rankDishes(matcher, { sort: 'score', limit: query.limit + 1, cursor: query.cursor });
+    return buildPage(rankedDishes.map(getSortKey), query.limit, (ids) => loadDishes(context, viewerId, ids));
   });
 
   registerEndpoint(app, endpoints.listPinDishes, async ({ viewerId, params, query }) => {
-    const [place] = await queryPrepared(
+    const [row] = await queryPrepared(
       context,
-      sql<{ id: string }>`select id from places where id = resolve_place_id(${params.id}) and not is_hidden`,
+      sql<
+        Position & { id: string }
+      >`select id, lat, lng from places where id = resolve_place_id(${params.id}) and not is_hidden`,
     );
-    const placeId = requireFound(place).id;
-    const matcher = await buildDishMatcher(context, viewerId, query);
-    const matches = await queryPrepared(context, selectPlaceMatches(matcher, placeId, PIN_DISH_COUNT));
-    const dishIds = matches.map((match) => match.dish_id);
+    const place = requireFound(row);
+    const matcher = await buildDishMatcher(context, viewerId, query, buildCircleRegion(place, 0));
+    const dishIds = listPlaceMatches(matcher, place).slice(0, PIN_DISH_COUNT);
     return { items: await loadDishes(context, viewerId, dishIds) };
   });
 }

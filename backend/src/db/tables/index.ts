@@ -4,17 +4,9 @@ import type { ListTables } from './lists';
 import type { ModerationTables } from './moderation';
 import type { PlaceTables } from './places';
 import type { ReviewTables } from './reviews';
-import type { SearchTables } from './search';
 import type { SocialTables } from './social';
 
 export interface Tables
-  extends
-    AccountTables,
-    PlaceTables,
-    ReviewTables,
-    SocialTables,
-    ListTables,
-    SearchTables,
-    ModerationTables {}
+  extends AccountTables, PlaceTables, ReviewTables, SocialTables, ListTables, ModerationTables {}
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connection';
-import { refreshSearchIndex } from '../search/indexing';
 import { computeDishTotals, TOTALS_SOURCE_COLUMNS } from './dish-totals';
 
 /** The lock of a place guards its dishes and their reviews. Take it before changing either. */
@@ -62,5 +61,4 @@ export async function refreshDishes(transaction: Transaction, dishIds: string[])
   await refreshReviews(transaction, dishIds);
   for (const dishId of new Set(dishIds)) await refreshDishTotals(transaction, dishId);
   await refreshPlaceCounts(transaction, dishIds);
-  await refreshSearchIndex(transaction, dishIds);
 }

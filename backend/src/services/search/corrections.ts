@@ -1,21 +1,11 @@
 import { splitWords } from '@platazo/contract';
-import { sql } from 'kysely';
-import { hideParameter } from '../../db/parameters';
-import { queryPrepared, type Connection } from '../../db/connection';
 import { countEdits, getMaxEditCount } from '../language/spelling';
 import { stemWord } from '../language/tokens';
 import type { ParsedText } from './interpretations';
-import { isInLexicon, LEXICON_SPELLINGS, LEXICON_TOKENS } from './lexicon-lookup';
-import { buildWordTerm } from './terms';
-import type { VocabularyEntry } from './vocabulary';
+import { isInLexicon, LEXICON_SPELLINGS } from './lexicon-lookup';
+import { buildLetterMask, type KnownWord, type Vocabulary } from './vocabulary';
 
-export const MAX_CORRECTION_COUNT = 3;
-
-interface KnownWord {
-  term: string;
-  spelling: string;
-  dish_count: number;
-}
+const MAX_CORRECTION_COUNT = 3;
 
 interface SuspectWord {
   word: string;
@@ -24,71 +14,55 @@ interface SuspectWord {
   isInVocabulary: boolean;
 }
 
-/** Returns `token` and every string made by deleting up to `deletionCount` of its letters. */
-export function listDeletionVariants(token: string, deletionCount: number): string[] {
-  if (deletionCount === 0) return [token];
-  const letters = [...token];
-  const variants = letters.flatMap((_letter, index) =>
-    listDeletionVariants(letters.toSpliced(index, 1).join(''), deletionCount - 1),
-  );
-  return [...new Set([token, ...variants])];
-}
-
-function listSuspectWords({ text, segments }: ParsedText, vocabulary: VocabularyEntry[]): SuspectWord[] {
+function listSuspectWords(vocabulary: Vocabulary, { text, segments }: ParsedText): SuspectWord[] {
   return [...new Set(splitWords(text))].flatMap((word): SuspectWord[] => {
     const token = stemWord(word);
     const segment = segments.find(({ tokens }) => tokens.includes(token));
     const maxEditCount = getMaxEditCount(word);
     if (!segment || isInLexicon(segment) || LEXICON_SPELLINGS.has(token) || maxEditCount === 0) return [];
     // One dish posted as "Hamburgesa" must not end that correction. Short words one edit apart are different foods.
-    if (vocabulary.some(({ term }) => term === token))
+    if (vocabulary.hasDishes(token))
       return maxEditCount > 1 ? [{ word, maxEditCount: 1, isInVocabulary: true }] : [];
-    const isKnownPrefix = segment.prefix === word && vocabulary.some(({ term }) => term.startsWith(word));
+    const isKnownPrefix =
+      segment.prefix === word && vocabulary.listCompletions(word).some((term) => vocabulary.hasDishes(term));
     return isKnownPrefix ? [] : [{ word, maxEditCount, isInVocabulary: false }];
   });
 }
 
-async function loadSimilarDishWords(connection: Connection, suspects: SuspectWord[]): Promise<KnownWord[]> {
-  const variants = suspects.flatMap(({ word, maxEditCount }) =>
-    listDeletionVariants(buildWordTerm(stemWord(word)), maxEditCount),
-  );
-  return queryPrepared(
-    connection,
-    sql<KnownWord>`
-    select term, spelling, dish_count from search_terms where id = any(array(
-      select term_id from search_term_variants where variant = any(${hideParameter(variants, 'text[]')})
-    ))`,
-  );
+function hasAtMostBits(mask: number, maxBitCount: number): boolean {
+  return mask === 0 || (maxBitCount > 0 && hasAtMostBits(mask & (mask - 1), maxBitCount - 1));
 }
 
-/** A cheap superset of the lexicon words within `maxEditCount` edits. */
-function listSimilarLexiconWords({ word, maxEditCount }: SuspectWord): KnownWord[] {
-  const letters = [...stemWord(word)];
-  return LEXICON_TOKENS.filter(
-    (token) =>
-      Math.abs(token.length - letters.length) <= maxEditCount &&
-      letters.filter((letter) => !token.includes(letter)).length <= maxEditCount,
-  ).map((term) => ({ term, spelling: LEXICON_SPELLINGS.get(term) ?? term, dish_count: 0 }));
+/** A cheap superset of the words within `maxEditCount` edits: an edit adds at most one letter and drops at most one. */
+function listSimilarWords(vocabulary: Vocabulary, { word, maxEditCount }: SuspectWord): KnownWord[] {
+  const stem = stemWord(word);
+  const stemMask = buildLetterMask(stem);
+  const hasSimilarLetters = ({ letterMask }: KnownWord) =>
+    hasAtMostBits(letterMask & ~stemMask, maxEditCount) &&
+    hasAtMostBits(stemMask & ~letterMask, maxEditCount);
+  const words: KnownWord[] = [];
+  for (let length = stem.length - maxEditCount; length <= stem.length + maxEditCount; length += 1) {
+    words.push(...vocabulary.listWords(length).filter(hasSimilarLetters));
+  }
+  return words;
 }
 
 /** Returns the nearest spellings: lexicon words first, then the words of the most dishes. */
-function listReplacements(suspect: SuspectWord, dishWords: KnownWord[]): string[] {
+function listReplacements(vocabulary: Vocabulary, suspect: SuspectWord): string[] {
   const { word, maxEditCount, isInVocabulary } = suspect;
-  const knownWords = new Map(
-    [...listSimilarLexiconWords(suspect), ...dishWords].map((known) => [known.term, known]),
-  );
-  const candidates = [...knownWords.values()]
+  const candidates = listSimilarWords(vocabulary, suspect)
     .map((known) => ({
       ...known,
       editCount: Math.min(countEdits(stemWord(word), known.term), countEdits(word, known.spelling)),
       isLexiconWord: LEXICON_SPELLINGS.has(known.term),
     }))
-    .filter(({ editCount, isLexiconWord }) => editCount <= maxEditCount && (isLexiconWord || !isInVocabulary))
+    .filter(({ editCount }) => editCount <= maxEditCount)
+    .filter(({ term, isLexiconWord }) => isLexiconWord || (!isInVocabulary && vocabulary.hasDishes(term)))
     .sort(
       (a, b) =>
         a.editCount - b.editCount ||
         Number(b.isLexiconWord) - Number(a.isLexiconWord) ||
-        b.dish_count - a.dish_count ||
+        vocabulary.countDishes(b.term) - vocabulary.countDishes(a.term) ||
         a.term.localeCompare(b.term),
     );
   // A nearer word outside the lexicon may itself be a misspelling, so the nearest lexicon word always stays.
@@ -99,16 +73,11 @@ function listReplacements(suspect: SuspectWord, dishWords: KnownWord[]): string[
 }
 
 /** Returns the likeliest corrections of the text, or none when all its words are known. */
-export async function listCorrectedTexts(
-  connection: Connection,
-  parsed: ParsedText,
-  vocabulary: VocabularyEntry[],
-): Promise<string[]> {
-  const suspects = listSuspectWords(parsed, vocabulary);
+export function listCorrectedTexts(vocabulary: Vocabulary, parsed: ParsedText): string[] {
+  const suspects = listSuspectWords(vocabulary, parsed);
   if (suspects.length === 0) return [];
-  const dishWords = await loadSimilarDishWords(connection, suspects);
   const replacementsByWord = new Map(
-    suspects.map((suspect) => [suspect.word, listReplacements(suspect, dishWords)]),
+    suspects.map((suspect) => [suspect.word, listReplacements(vocabulary, suspect)]),
   );
   const textCount = Math.max(...[...replacementsByWord.values()].map((replacements) => replacements.length));
   return Array.from({ length: Math.min(textCount, MAX_CORRECTION_COUNT) }, (_value, index) =>

@@ -2,14 +2,13 @@ import { splitWords, type DietTag, type MatchType } from '@platazo/contract';
 import { segmentByLexicon, type Segment } from '../language/lexicon';
 import { isStopWord, tokenize } from '../language/tokens';
 import { completeSegment, listSegmentConcepts } from './lexicon-lookup';
-import type { TermQuery } from './term-query';
 import {
   buildConceptTerm,
   buildCuisineTerm,
   buildDietTerm,
   buildNameTerm,
   buildNameTermOfText,
-  buildWordTerm,
+  type TermQuery,
 } from './terms';
 
 interface TypedSegment extends Segment {
@@ -61,9 +60,8 @@ export function parseTypedText(text: string): ParsedText {
 }
 
 function buildTokenQuery({ tokens, prefix }: TypedSegment, token: string): TermQuery {
-  if (!prefix || token !== tokens.at(-1)) return buildWordTerm(token);
-  const prefixQuery = { prefix: buildWordTerm(prefix) };
-  return token === prefix ? prefixQuery : { any: [buildWordTerm(token), prefixQuery] };
+  if (!prefix || token !== tokens.at(-1)) return token;
+  return token === prefix ? { prefix } : { any: [token, { prefix }] };
 }
 
 function buildWordsQuery(segment: TypedSegment): TermQuery {

@@ -8,14 +8,15 @@ const MARKER_SPACING_PIXELS = 56;
 /** The spacing at the largest zoom that a map offers. */
 const MIN_SPACING = 2 ** -26;
 
-/** The finest level of `map_tiles`. Nearer than this, at street level, no places are clustered. */
+/** Beyond this zoom, at street level, no places are clustered. */
 export const MAX_TILE_ZOOM = 21;
 
-/** The places of one tile or cluster. `placeId` is meaningful only when `placeCount` is 1. */
+/** The places of one tile or cluster. */
 export interface PlaceGroup extends Position {
   id: string;
   placeCount: number;
-  placeId: string;
+  /** Returns the best matching dish of a group that has one place. */
+  findDishId(): string | undefined;
 }
 
 /** Returns the corners of `viewport` on the map. `southEast.x` exceeds 1 across the antimeridian. */

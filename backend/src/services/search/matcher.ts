@@ -7,45 +7,33 @@ import {
   VERDICT_POINTS,
   type DishFilters,
   type FilterName,
-  type MatchType,
 } from '@platazo/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { Connection } from '../../db/connection';
-import { hideParameter } from '../../db/parameters';
+import type { AppContext } from '../../context';
+import type { DishTable } from './cell';
+import { createIdFilter } from './columns';
 import { listCorrectedTexts } from './corrections';
-import { buildFollowedFilter, type FollowedFilter } from './followed-filter';
+import { loadFollowedDishIds } from './followed-filter';
 import {
   interpretCorrection,
   listInterpretations,
   parseTypedText,
   type Interpretation,
 } from './interpretations';
-import { formatTsQuery, type TermQuery } from './term-query';
+import type { Region } from './regions';
+import type { SearchIndex } from './search-index';
 import { buildCuisineTerm, buildDietTerm } from './terms';
-import { chooseScanTerms, loadVocabulary, type VocabularyEntry } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 
-const TEXT_BOOSTS: Record<MatchType, number> = {
-  whole_name: 0.5,
-  all_words: 0.3,
-  lexicon: 0.2,
-  cuisine: 0.1,
-  corrected: 0.05,
-};
-
-interface ScanTerm extends VocabularyEntry {
-  /** The largest boost of the dishes that the scan of this term must find. */
-  maxBoost: number;
-}
-
-/** Text and filters compiled for `search_postings`. Search and Map both read the table through it. */
+/** Text and filters compiled for the index. Use it before the next `await`, which may let the index change. */
 export interface DishMatcher {
-  /** Strongest first. A dish gets the first one that it satisfies. */
+  index: SearchIndex;
+  region: Region;
+  /** Those that match any dish, strongest first. */
   interpretations: Interpretation[];
-  /** Together, their postings include every matching dish. */
-  scanTerms: ScanTerm[];
-  /** True for the postings of matching dishes. */
-  condition: RawBuilder<boolean>;
-  buildLookup?: FollowedFilter['buildLookup'];
+  /** Returns the first matching row from `startRow` on, or `endRow` when there is none. */
+  findNextMatch(dishes: DishTable, startRow: number, endRow: number): number;
+  /** Returns the strongest interpretation that a matching row satisfies. */
+  getInterpretation(dishes: DishTable, row: number): Interpretation | undefined;
 }
 
 export const NO_FILTERS = dishFilterQuery.parse({});
@@ -54,70 +42,60 @@ export function listActiveFilters(filters: DishFilters): FilterName[] {
   return FILTER_NAMES.filter((name) => !isDeepStrictEqual(filters[name], NO_FILTERS[name]));
 }
 
-export function getTextBoost({ matchType }: Interpretation): number {
-  return matchType ? TEXT_BOOSTS[matchType] : 0;
+/** Returns the interpretations of typed text and of its spelling corrections, strongest first. */
+export function interpretText(vocabulary: Vocabulary, text: string): Interpretation[] {
+  const parsed = parseTypedText(text);
+  const corrections = listCorrectedTexts(vocabulary, parsed).map((corrected) =>
+    interpretCorrection(text, corrected),
+  );
+  return [...listInterpretations(parsed), ...corrections];
 }
 
-function buildMatchQuery(interpretations: Interpretation[], requiredTerms: string[]): TermQuery {
-  return { all: [...requiredTerms, { any: interpretations.map(({ query }) => query) }] };
+export function listRequiredTerms({ diet, cuisine }: DishFilters): string[] {
+  return [...new Set(diet.map(buildDietTerm)), ...(cuisine ? [buildCuisineTerm(cuisine)] : [])];
 }
 
-function compileInterpretations(
-  candidates: Interpretation[],
-  requiredTerms: string[],
-  vocabulary: VocabularyEntry[],
-): DishMatcher {
-  const interpretations: Interpretation[] = [];
-  const scanTermsById = new Map<number, ScanTerm>();
-  for (const interpretation of candidates) {
-    const entries = chooseScanTerms({ all: [...requiredTerms, interpretation.query] }, vocabulary);
-    if (entries.length > 0) interpretations.push(interpretation);
-    for (const entry of entries.filter(({ id }) => !scanTermsById.has(id))) {
-      scanTermsById.set(entry.id, { ...entry, maxBoost: getTextBoost(interpretation) });
-    }
-  }
-  const matchQuery = hideParameter(formatTsQuery(buildMatchQuery(interpretations, requiredTerms)), 'tsquery');
-  return { interpretations, scanTerms: [...scanTermsById.values()], condition: sql`terms @@ ${matchQuery}` };
-}
-
-/** Matches `interpretations` as they are, with no filter and no correction. */
-export async function buildTextMatcher(
-  connection: Connection,
-  interpretations: Interpretation[],
-): Promise<DishMatcher> {
-  const vocabulary = await loadVocabulary(connection, buildMatchQuery(interpretations, []));
-  return compileInterpretations(interpretations, [], vocabulary);
-}
-
+/** `givenInterpretations` replaces those of `filters.q`. */
 export async function buildDishMatcher(
-  connection: Connection,
+  context: AppContext,
   viewerId: string | null,
-  { q, cuisine, diet, verdict = 'good', maxPrice = LIMITS.maxPrice, followedOnly }: DishFilters,
-  { readsAllMatches = false } = {},
+  filters: DishFilters,
+  region: Region,
+  givenInterpretations?: Interpretation[],
 ): Promise<DishMatcher> {
-  const requiredTerms = [
-    ...new Set(diet.map(buildDietTerm)),
-    ...(cuisine ? [buildCuisineTerm(cuisine)] : []),
-  ];
-  const parsed = parseTypedText(q);
-  const interpretations = listInterpretations(parsed);
-  let vocabulary = await loadVocabulary(connection, buildMatchQuery(interpretations, requiredTerms));
+  const isFollowed = filters.followedOnly
+    ? createIdFilter(await loadFollowedDishIds(context, viewerId, region))
+    : null;
+  const index = await context.getSearchIndex();
+  const { vocabulary } = index;
 
-  const correctedTexts = await listCorrectedTexts(connection, parsed, vocabulary);
-  if (correctedTexts.length > 0) {
-    interpretations.push(...correctedTexts.map((text) => interpretCorrection(q, text)));
-    vocabulary = await loadVocabulary(connection, buildMatchQuery(interpretations, requiredTerms));
+  const textMatches = (givenInterpretations ?? interpretText(vocabulary, filters.q))
+    .map((interpretation) => ({ interpretation, documents: vocabulary.findDocuments(interpretation.query) }))
+    .filter(({ documents }) => !documents.isEmpty());
+  const matchingDocuments = vocabulary.findDocuments({ any: [] });
+  for (const { documents } of textMatches) matchingDocuments.union(documents);
+  for (const term of listRequiredTerms(filters))
+    matchingDocuments.intersection(vocabulary.findDocuments(term));
+
+  const minVerdictPoints = VERDICT_POINTS[filters.verdict ?? 'good'];
+  const maxPriceCents = convertToCents(filters.maxPrice ?? LIMITS.maxPrice);
+
+  function findNextMatch({ ids, columns }: DishTable, startRow: number, endRow: number): number {
+    for (let row = startRow; row < endRow; row += 1) {
+      if (!matchingDocuments.has(columns.documentId[row] ?? 0)) continue;
+      if ((columns.verdictPoints[row] ?? 0) < minVerdictPoints) continue;
+      if ((columns.priceCents[row] ?? 0) > maxPriceCents) continue;
+      if (!isFollowed || isFollowed(ids, row)) return row;
+    }
+    return endRow;
   }
 
-  const matcher = compileInterpretations(interpretations, requiredTerms, vocabulary);
-  const followedFilter = followedOnly
-    ? await buildFollowedFilter(connection, viewerId, readsAllMatches)
-    : null;
-  return {
-    ...matcher,
-    buildLookup: followedFilter?.buildLookup,
-    condition: sql`${matcher.condition} and ${followedFilter?.condition ?? sql`true`}
-      and verdict_points >= ${hideParameter(VERDICT_POINTS[verdict], 'integer')}
-      and price_cents <= ${hideParameter(convertToCents(maxPrice), 'integer')}`,
-  };
+  function getInterpretation({ columns }: DishTable, row: number): Interpretation | undefined {
+    return textMatches.find(({ documents }) => documents.has(columns.documentId[row] ?? 0))?.interpretation;
+  }
+
+  const interpretations = textMatches
+    .filter(({ documents }) => documents.intersects(matchingDocuments))
+    .map(({ interpretation }) => interpretation);
+  return { index, region, interpretations, findNextMatch, getInterpretation };
 }

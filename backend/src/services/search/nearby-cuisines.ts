@@ -1,46 +1,59 @@
-import { CUISINES, type Circle, type Cuisine } from '@platazo/contract';
-import { sql } from 'kysely';
+import { CUISINES, type Circle, type Cuisine, type Dish } from '@platazo/contract';
 import type { AppContext } from '../../context';
-import { hideParameter } from '../../db/parameters';
-import { queryPrepared } from '../../db/connection';
-import { selectDishCover } from '../../db/dishes';
-import { buildPhotoUrl } from '../../db/users';
-import { buildCircleRegion } from './regions';
-import { buildCuisineTerm } from './terms';
-import { ANY_DISH_TERM_ID } from './vocabulary';
+import { loadDishes } from '../../db/dishes';
+import { readId } from './columns';
+import {
+  buildCircleRegion,
+  computePlaceDistanceKm,
+  forEachPlace,
+  listRegionCells,
+  type Region,
+} from './regions';
+import type { SearchIndex } from './search-index';
 
 const LISTED_CUISINES = CUISINES.filter((cuisine) => cuisine !== 'other');
 
-/** Returns the cuisines served in the circle, each with the cover of its best dish in the nearest cell. */
+/** Returns the best dish of each cuisine, reading cells nearest first until every cuisine has one. */
+function findBestDishes(
+  index: SearchIndex,
+  region: Region,
+  excludedIds: string[],
+): Map<Cuisine, { id: string }> {
+  const bestDishes = new Map<Cuisine, { id: string; score: number }>();
+  for (const { cell } of listRegionCells(index, region)) {
+    const { columns } = cell.dishes;
+    forEachPlace(cell, region.bounds, (placeRow, dishStart, dishEnd) => {
+      for (let row = dishStart; row < dishEnd; row += 1) {
+        const cuisine = index.vocabulary.getCuisine(columns.documentId[row] ?? 0);
+        const score = columns.score[row] ?? 0;
+        if (score <= (bestDishes.get(cuisine)?.score ?? 0)) continue;
+        if (computePlaceDistanceKm(region, cell, placeRow) > region.radiusKm) return;
+        const id = readId(cell.dishes, row);
+        if (!excludedIds.includes(id)) bestDishes.set(cuisine, { id, score });
+      }
+    });
+    if (bestDishes.size === CUISINES.length) break;
+  }
+  return bestDishes;
+}
+
+/** Returns the cuisines served in the circle, each with the cover of one of its best dishes. */
 export async function listNearbyCuisines(context: AppContext, viewerId: string | null, circle: Circle) {
   const region = buildCircleRegion(circle, circle.radius);
-  const rows = await queryPrepared(
-    context,
-    sql<{ cuisine: Cuisine; media_id: string; thumbhash: string }>`
-    with occupied_ranges as materialized (
-      select ranges.* from ${region.ranges}, lateral (
-        select from search_postings
-        where term_id = (select ${sql.lit(ANY_DISH_TERM_ID)}) and cell between first_cell and last_cell
-        order by cell limit 1
-      ) as first_posting
-    )
-    select cuisine, cover.media_id, cover.thumbhash
-    from unnest(${hideParameter(LISTED_CUISINES, 'text[]')}, ${hideParameter(LISTED_CUISINES.map(buildCuisineTerm), 'text[]')})
-        with ordinality as cuisines (cuisine, term, position),
-      lateral (
-        select cover.* from occupied_ranges, lateral (
-          select dish_id from search_postings
-          where term_id = (select id from search_terms where term = cuisines.term)
-            and cell between first_cell and last_cell and ${region.condition}
-          order by cell desc, priority desc offset 0
-        ) as best, ${selectDishCover(viewerId, 'best.dish_id')} as cover
-        limit 1
-      ) as cover
-    order by position`,
+  async function loadBestDishes(excludedIds: string[]): Promise<Dish[]> {
+    const bestDishes = findBestDishes(await context.getSearchIndex(), region, excludedIds);
+    return loadDishes(
+      context,
+      viewerId,
+      LISTED_CUISINES.flatMap((cuisine) => bestDishes.get(cuisine)?.id ?? []),
+    );
+  }
+
+  const firstChoices = await loadBestDishes([]);
+  // A dish has no cover for a viewer who blocks all its reviewers.
+  const coverlessIds = firstChoices.filter((dish) => dish.photoUrl === null).map((dish) => dish.id);
+  const dishes = coverlessIds.length > 0 ? await loadBestDishes(coverlessIds) : firstChoices;
+  return dishes.flatMap(({ cuisine, photoUrl, photoThumbhash }) =>
+    photoUrl === null || photoThumbhash === null ? [] : [{ cuisine, photoUrl, photoThumbhash }],
   );
-  return rows.map(({ cuisine, media_id, thumbhash }) => ({
-    cuisine,
-    photoUrl: buildPhotoUrl(context, media_id),
-    photoThumbhash: thumbhash,
-  }));
 }

@@ -1,65 +1,140 @@
-import { sql } from 'kysely';
-import { hideParameter } from '../../db/parameters';
-import { queryPrepared, type Connection } from '../../db/connection';
+import type { Cuisine } from '@platazo/contract';
+import { LRUCache } from 'lru-cache';
+import { TypedFastBitSet } from 'typedfastbitset';
 import type { Row } from '../../db/tables';
-import { listOperands, type TermQuery } from './term-query';
-import { ANY_DISH_TERM } from './terms';
+import { collectSpellings, LEXICON_SPELLINGS } from './lexicon-lookup';
+import { buildCuisineTerm, buildDietTerm, buildNameTerms, type TermQuery } from './terms';
 
-export type VocabularyEntry = Pick<Row<'search_terms'>, 'id' | 'term' | 'dish_count'>;
+/** The searchable text of a dish. Dishes with the same text share one document. */
+type DishDocument = Pick<Row<'dishes'>, 'name' | 'cuisine' | 'diet_tags'>;
 
-/** The terms that every dish has. Their postings are in order of score, of price and of review count. */
-export const ANY_DISH_TERM_ID = 0;
-export const BY_PRICE_TERM_ID = -1;
-export const BY_REVIEW_COUNT_TERM_ID = -2;
-
-// Not stored in search_terms, where every new dish would wait for the lock of its row.
-const ANY_DISH_ENTRY: VocabularyEntry = { id: ANY_DISH_TERM_ID, term: ANY_DISH_TERM, dish_count: Infinity };
-
-/** A prefix with more completions is too costly to scan term by term. */
-const MAX_COMPLETION_COUNT = 200;
-/** The cost of the index probes for one term, in units of `dish_count`. */
-const TERM_PROBE_COST = 50;
-
-const MAX_CODE_POINT = 0x10ffff;
-
-/** Returns the entries of the terms of `query`, and of the first completions of its prefix. */
-export function loadVocabulary(connection: Connection, query: TermQuery): Promise<VocabularyEntry[]> {
-  const operands = listOperands(query);
-  if (operands.length === 0) return Promise.resolve([]);
-  const terms = new Set(operands.filter((operand) => typeof operand === 'string'));
-  const prefix = operands.find((operand) => typeof operand !== 'string')?.prefix ?? null;
-  const prefixParameter = hideParameter(prefix, 'text');
-  return queryPrepared(
-    connection,
-    sql<VocabularyEntry>`
-    select id, term, dish_count from search_terms where term = any(${hideParameter([...terms], 'text[]')})
-    union (
-      select id, term, dish_count from search_terms
-      where term between ${prefixParameter} and ${prefixParameter} || chr(${sql.lit(MAX_CODE_POINT)})
-      order by term limit ${sql.lit(MAX_COMPLETION_COUNT + 1)}
-    )`,
-  );
+export interface KnownWord {
+  /** The stem. */
+  term: string;
+  spelling: string;
+  letterMask: number;
 }
 
-function estimateScanCost(entries: VocabularyEntry[]): number {
-  return entries.reduce((cost, entry) => cost + entry.dish_count + TERM_PROBE_COST, 0);
+const ANALYZED_NAME_CACHE_SIZE = 5000;
+
+/** Sets one bit for each letter of `word`. Letters may share a bit. */
+export function buildLetterMask(word: string): number {
+  return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 30)), 0);
 }
 
-/** Returns the cheapest terms whose postings together include every dish that satisfies `query`. */
-export function chooseScanTerms(query: TermQuery, vocabulary: VocabularyEntry[]): VocabularyEntry[] {
-  if (typeof query === 'string') return vocabulary.filter((entry) => entry.term === query);
-  if ('prefix' in query) {
-    const completions = vocabulary.filter((entry) => entry.term.startsWith(query.prefix));
-    return completions.length > MAX_COMPLETION_COUNT ? [ANY_DISH_ENTRY] : completions;
+function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
+/** An inverted index from terms to documents. A document that loses its last dish stays, with a count of 0. */
+export class Vocabulary {
+  readonly #documentIdsByKey = new Map<string, number>();
+  readonly #dishCounts: number[] = [];
+  readonly #cuisines: Cuisine[] = [];
+  readonly #postings = new Map<string, number[]>();
+  readonly #wordsByInitial = new Map<string, KnownWord[]>();
+  readonly #wordsByLength = new Map<number, KnownWord[]>();
+  readonly #termsByName = new LRUCache<string, string[]>({
+    max: ANALYZED_NAME_CACHE_SIZE,
+    memoMethod: buildNameTerms,
+  });
+
+  constructor() {
+    for (const [term, spelling] of LEXICON_SPELLINGS) this.#addWord(term, spelling);
   }
-  if ('any' in query) {
-    const entries = new Set(query.any.flatMap((operand) => chooseScanTerms(operand, vocabulary)));
-    return entries.has(ANY_DISH_ENTRY) ? [ANY_DISH_ENTRY] : [...entries];
+
+  /** The first dish's spelling replaces the lexicon's, so that a correction reads as its results do. */
+  #addWord(term: string, spelling: string): void {
+    const lexiconWord =
+      LEXICON_SPELLINGS.has(term) && this.listWords(term.length).find((word) => word.term === term);
+    if (lexiconWord) {
+      lexiconWord.spelling = spelling;
+      return;
+    }
+    const word = { term, spelling, letterMask: buildLetterMask(term) };
+    appendToGroup(this.#wordsByInitial, term.charAt(0), word);
+    appendToGroup(this.#wordsByLength, term.length, word);
   }
-  return query.all
-    .map((operand) => chooseScanTerms(operand, vocabulary))
-    .reduce(
-      (best, entries) => (estimateScanCost(entries) < estimateScanCost(best) ? entries : best),
-      [ANY_DISH_ENTRY],
+
+  #addDocument(key: string, { name, cuisine, diet_tags }: DishDocument): number {
+    const documentId = this.#documentIdsByKey.size;
+    this.#documentIdsByKey.set(key, documentId);
+    this.#cuisines.push(cuisine);
+
+    const terms = [
+      ...this.#termsByName.memo(name),
+      buildCuisineTerm(cuisine),
+      ...diet_tags.map(buildDietTerm),
+    ];
+    const newTerms = terms.filter((term) => !this.#postings.has(term));
+    for (const [term, spelling] of newTerms.length > 0 ? collectSpellings([name]) : []) {
+      if (newTerms.includes(term)) this.#addWord(term, spelling);
+    }
+    for (const term of terms) appendToGroup(this.#postings, term, documentId);
+    return documentId;
+  }
+
+  /** Returns the id of the dish's document. */
+  addDish(dish: DishDocument): number {
+    const key = [dish.cuisine, dish.diet_tags, dish.name].join('|');
+    const documentId = this.#documentIdsByKey.get(key) ?? this.#addDocument(key, dish);
+    this.#dishCounts[documentId] = (this.#dishCounts[documentId] ?? 0) + 1;
+    return documentId;
+  }
+
+  removeDish(documentId: number): void {
+    this.#dishCounts[documentId] = (this.#dishCounts[documentId] ?? 0) - 1;
+  }
+
+  getCuisine(documentId: number): Cuisine {
+    return this.#cuisines[documentId] ?? 'other';
+  }
+
+  hasDishes(term: string): boolean {
+    return this.#postings.get(term)?.some((documentId) => this.#dishCounts[documentId]) ?? false;
+  }
+
+  countDishes(term: string): number {
+    return (
+      this.#postings.get(term)?.reduce((sum, documentId) => sum + (this.#dishCounts[documentId] ?? 0), 0) ?? 0
     );
+  }
+
+  /** Returns the stems that start with `prefix`. */
+  listCompletions(prefix: string): string[] {
+    const words = this.#wordsByInitial.get(prefix.charAt(0)) ?? [];
+    return words.filter(({ term }) => term.startsWith(prefix)).map(({ term }) => term);
+  }
+
+  /** Returns the words of dish names and of the lexicon whose stem has `length` letters. */
+  listWords(length: number): KnownWord[] {
+    return this.#wordsByLength.get(length) ?? [];
+  }
+
+  /** Returns the ids of the documents that satisfy `query`. */
+  findDocuments(query: TermQuery): TypedFastBitSet {
+    const documents = TypedFastBitSet.fromWords(new Uint32Array(Math.ceil((this.#cuisines.length + 1) / 32)));
+    this.#addMatches(query, documents);
+    return documents;
+  }
+
+  #addMatches(query: TermQuery, documents: TypedFastBitSet): void {
+    if (typeof query === 'string') {
+      for (const documentId of this.#postings.get(query) ?? []) documents.add(documentId);
+    } else if ('prefix' in query) {
+      this.#addMatches({ any: this.listCompletions(query.prefix) }, documents);
+    } else if ('any' in query) {
+      for (const operand of query.any) this.#addMatches(operand, documents);
+    } else if (query.all.length === 0) {
+      documents.addRange(0, this.#cuisines.length);
+    } else if (query.all.length === 1) {
+      this.#addMatches({ any: query.all }, documents);
+    } else {
+      documents.union(
+        query.all.map((operand) => this.findDocuments(operand)).reduce((a, b) => a.intersection(b)),
+      );
+    }
+  }
 }
