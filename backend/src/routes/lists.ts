@@ -2,8 +2,7 @@ import { endpoints, getQueryPosition } from '@platazo/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
 import { loadListDetail } from '../db/lists';
-import { loadUserSummaries } from '../db/users';
-import { requireFound } from '../errors';
+import { requireVisibleUser } from '../db/users';
 import { registerEndpoint } from '../http/endpoint';
 import { listOwnLists, listPopularLists, listUserLists } from '../services/lists/browsing';
 import { createList, deleteList, updateList } from '../services/lists/editing';
@@ -56,8 +55,8 @@ export function registerListRoutes(app: FastifyInstance, context: AppContext): v
   );
 
   registerEndpoint(app, endpoints.listUserLists, async ({ viewerId, params, query }) => {
-    const [owner] = await loadUserSummaries(context, viewerId, [params.id]);
-    return listUserLists(context, viewerId, requireFound(owner).id, query);
+    await requireVisibleUser(context, viewerId, params.id);
+    return listUserLists(context, viewerId, params.id, query);
   });
 
   registerEndpoint(app, endpoints.listPopularLists, async ({ viewerId, query }) => ({

@@ -1,17 +1,11 @@
-import {
-  COMMUNITY_RADII_KM,
-  type ListSummary,
-  type Page,
-  type PageQuery,
-  type Position,
-} from '@platazo/contract';
+import type { ListSummary, Page, PageQuery, Position } from '@platazo/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { AppContext } from '../../context';
 import { queryPrepared } from '../../db/connection';
 import { isDishVisible, isListVisible, loadListSummaries } from '../../db/lists';
 import { buildPage, decodeTimeCursor, type TimeKey } from '../../db/paging';
 import { existsPerRow } from '../../db/users';
-import { BASE_GRID } from '../../geo/grid';
+import { listNearbyCellIds } from '../feed/area';
 
 const POPULAR_LIST_COUNT = 10;
 // More than are served, because blocks and hidden owners or dishes exclude some candidates.
@@ -61,12 +55,12 @@ export async function listPopularLists(
   viewerId: string | null,
   position: Position | null,
 ): Promise<ListSummary[]> {
-  const cells = position ? BASE_GRID.listCellsInCircle(position, COMMUNITY_RADII_KM.nearby) : [];
+  const cellIds = position ? listNearbyCellIds(position) : [];
   const rows = await queryPrepared(
     context,
     sql<{ id: string }>`
     with nearby as (
-      select top.id from unnest(${cells.map((cell) => cell.id)}::int[]) as cells (id),
+      select top.id from unnest(${cellIds}::int[]) as cells (id),
         lateral ${selectMostSaved(sql`cell = cells.id`)} as top
       order by save_count desc, created_at desc limit ${sql.lit(POPULAR_CANDIDATE_COUNT)}
     )

@@ -1,20 +1,13 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connection';
 import { isDishVisible } from '../../db/lists';
+import { resolveDishIds } from '../../db/merges';
 import { ApiError } from '../../errors';
 
 const RANKED_TABLES = [
   { table: sql.table('list_items'), parentId: sql.ref('list_id'), rank: sql.ref('rank') },
   { table: sql.table('podium_entries'), parentId: sql.ref('user_id'), rank: sql.ref('position') },
 ];
-
-/** Replaces the id of each merged dish with its survivor's, keeping the first of any duplicates. */
-export async function resolveDishIds(transaction: Transaction, requestedIds: string[]): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select resolve_dish_id(id) as id from unnest(${requestedIds}::uuid[]) with ordinality as requested (id, position)
-    order by position`.execute(transaction);
-  return [...new Set(rows.map((row) => row.id))];
-}
 
 /**
  * Waits for any merge of the requested dishes and returns the ids of the survivors.

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/connection';
 import { isDishVisible } from '../../db/lists';
-import { resolveDishId } from '../../db/merges';
+import { resolveDishId, resolveDishIds } from '../../db/merges';
 import { requireFound } from '../../errors';
-import { lockVisibleDishes, resolveDishIds } from './dish-references';
+import { lockVisibleDishes } from './dish-references';
 import { beginListEdit } from './editing';
 
 /** Includes the items of hidden dishes, which stay stored so that a restore brings them back. */
@@ -25,7 +25,7 @@ async function deleteItem(transaction: Transaction, listId: string, dishId: stri
   `.execute(transaction);
 }
 
-/** Appends a dish unless the list holds it. In a full list, the last hidden dish makes room. */
+/** Appends a dish unless the list holds it. In a full list, it replaces the last hidden dish. */
 export async function addListItem(
   { db }: AppContext,
   userId: string,
