@@ -93,6 +93,8 @@ test("a guest's like is dropped when they back out of sign-in", async () => {
 test('an expired token returns the user to sign-in', async () => {
   const phone = await openPhone({ member: await server.createMember() });
   await phone.expectText('The table is empty');
+  // The app closes first, so that the 401 cannot arrive before the relaunch.
+  await phone.page.goto('about:blank');
 
   await server.query("update sessions set expires_at = now() - interval '1 second'");
   await phone.relaunch();
