@@ -1,8 +1,7 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@platazo/contract';
 import type { QueryClient } from '@tanstack/react-query';
-import mapValues from 'lodash/mapValues';
+import clone from 'lodash/clone';
 import orderBy from 'lodash/orderBy';
-import { shallowEqual } from 'react-redux';
 
 /** Keys start with the endpoint's path, so that one endpoint's queries can be addressed together. */
 export function buildQueryKey<E extends Endpoint>(
@@ -37,20 +36,24 @@ export function setEndpointData<E extends Endpoint>(
 
 type EntityMatcher<Entity> = (candidate: Partial<Entity>) => boolean;
 
-function listEntities<Entity>(data: unknown, isMatch: EntityMatcher<Entity>): Entity[] {
-  if (typeof data !== 'object' || data === null) return [];
-  return isMatch(data)
-    ? [data as Entity]
-    : Object.values(data).flatMap((child) => listEntities(child, isMatch));
-}
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
 /** Lists the matching objects at any depth of any cached reply, newest reply first. */
 export function listCachedEntities<Entity>(
   queryClient: QueryClient,
   isMatch: EntityMatcher<Entity>,
 ): Entity[] {
+  const entities: Entity[] = [];
+  function collectEntities(value: unknown): void {
+    if (!isObject(value)) return;
+    if (isMatch(value as Partial<Entity>)) entities.push(value as Entity);
+    else for (const key in value) collectEntities(value[key]);
+  }
+
   const queries = orderBy(queryClient.getQueryCache().getAll(), (query) => query.state.dataUpdatedAt, 'desc');
-  return queries.flatMap((query) => listEntities(query.state.data, isMatch));
+  for (const query of queries) collectEntities(query.state.data);
+  return entities;
 }
 
 /** Patches every cached copy of an object, at any depth of any reply. */
@@ -61,10 +64,16 @@ export function patchCachedEntities<Entity>(
 ): void {
   /** Returns `value` itself when nothing in it changes, so that unaffected rows do not render again. */
   function patchValue(value: unknown): unknown {
-    if (typeof value !== 'object' || value === null) return value;
-    if (isMatch(value)) return { ...value, ...getChanges(value as Entity) };
-    const patched = Array.isArray(value) ? value.map(patchValue) : mapValues(value, patchValue);
-    return shallowEqual(patched, value) ? value : patched;
+    if (!isObject(value)) return value;
+    if (isMatch(value as Partial<Entity>)) return { ...value, ...getChanges(value as Entity) };
+    let copy: typeof value | undefined;
+    for (const key in value) {
+      const child = patchValue(value[key]);
+      if (child === value[key]) continue;
+      copy ??= clone(value);
+      copy[key] = child;
+    }
+    return copy ?? value;
   }
 
   for (const query of queryClient.getQueryCache().getAll()) {
