@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
 import type { PagedQuery } from '../data/queries/usePagedQuery';
 import { useIsOnline } from '../data/useIsOnline';
+import { Deferred } from './Deferred';
 import { Column } from './Layout';
 import { useBottomInset } from './Page';
 import { QueryFallback, StaleDataNotice } from './QueryState';
@@ -56,6 +57,11 @@ export function PagedList<Item>({
   }
 
   const notice = query.items && <StaleDataNotice query={query} />;
+  const fallback = (
+    <Deferred>
+      <QueryFallback query={query} skeleton={skeleton} />
+    </Deferred>
+  );
   return (
     <FlatList
       data={query.items}
@@ -82,7 +88,7 @@ export function PagedList<Item>({
           {noticePosition === 'below-header' && notice}
         </Column>
       }
-      ListEmptyComponent={query.items ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={query.items ? empty : fallback}
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}
     />

@@ -34,14 +34,12 @@ interface PhotoProps {
 }
 
 /** A server photo, loaded at the size it is drawn. The surrounding control provides its label. */
-export function Photo({
-  source,
-  width,
-  height = width / PHOTO_ASPECT_RATIO,
-  borderRadius = radius.photo,
-  style,
-}: PhotoProps) {
-  const frameStyle = [styles.frame, { width, height, borderRadius }, style];
+export function Photo({ source, width, height, borderRadius = radius.photo, style }: PhotoProps) {
+  const frameStyle = [
+    styles.frame,
+    { width, height: height ?? width / PHOTO_ASPECT_RATIO, borderRadius },
+    style,
+  ];
   if (!source.photoUrl) {
     return (
       <View style={[frameStyle, styles.missing]}>

@@ -22,7 +22,7 @@ export function PhotoCarousel({
   height,
   initialIndex,
   onIndexChange,
-  renderPhoto = (photo) => photo,
+  renderPhoto,
 }: PhotoCarouselProps) {
   const width = useContentWidth();
   return (
@@ -36,9 +36,10 @@ export function PhotoCarousel({
       // Leaves vertical drags to the page.
       onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-space.md, space.md])}
       onSnapToItem={onIndexChange}
-      renderItem={({ item, index }) =>
-        renderPhoto(<Photo source={item} width={width} height={height} borderRadius={0} />, index)
-      }
+      renderItem={({ item, index }) => {
+        const photo = <Photo source={item} width={width} height={height} borderRadius={0} />;
+        return renderPhoto ? renderPhoto(photo, index) : photo;
+      }}
     />
   );
 }

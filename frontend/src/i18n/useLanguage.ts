@@ -1,6 +1,15 @@
 import type { Language } from '@platazo/contract';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { i18n } from './index';
 
+const getLanguage = () => i18n.language as Language;
+
+function subscribeToLanguage(onChange: () => void) {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Avoids `useTranslation`, which copies the i18next instance on each mount: a card calls this several times. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

@@ -1,6 +1,7 @@
 import { endpoints, type Dish } from '@platazo/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred, useIsPastFirstRender } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, useContentWidth } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
@@ -18,6 +19,7 @@ const REVIEWS_BEFORE_SHELF = 4;
 export function DishDetails({ dish, onRefresh }: { dish: Dish; onRefresh: () => unknown }) {
   const { t } = useTranslation();
   const reviews = usePagedQuery(endpoints.listDishReviews, { params: { id: dish.id }, query: {} });
+  const isPastFirstRender = useIsPastFirstRender();
   const photoHeight = useContentWidth();
   const [isPastPhoto, setIsPastPhoto] = useState(false);
   const shelfIndex = Math.min(REVIEWS_BEFORE_SHELF, reviews.items?.length ?? 0) - 1;
@@ -26,7 +28,8 @@ export function DishDetails({ dish, onRefresh }: { dish: Dish; onRefresh: () => 
       <DishHeader dish={dish} isSolid={isPastPhoto} />
       <PagedList
         onScroll={({ nativeEvent }) => setIsPastPhoto(nativeEvent.contentOffset.y > photoHeight / 2)}
-        query={reviews}
+        // Cached reviews wait for the deferred part of the header, which would push them down.
+        query={isPastFirstRender ? reviews : { ...reviews, items: undefined }}
         skeleton="rows"
         initialNumToRender={2}
         onRefresh={onRefresh}
@@ -35,10 +38,12 @@ export function DishDetails({ dish, onRefresh }: { dish: Dish; onRefresh: () => 
           <>
             <DishHero dish={dish} reviews={reviews.items} />
             <DishSummary dish={dish} />
-            <SectionHeading
-              title={t('dish.reviewCount', { count: dish.reviewCount })}
-              note={dish.followedVerdictCount > 0 ? t('dish.followedFirst') : undefined}
-            />
+            <Deferred>
+              <SectionHeading
+                title={t('dish.reviewCount', { count: dish.reviewCount })}
+                note={dish.followedVerdictCount > 0 ? t('dish.followedFirst') : undefined}
+              />
+            </Deferred>
           </>
         }
         empty={

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Deferred } from '../../components/Deferred';
 import { Row, useContentWidth } from '../../components/Layout';
 import { Photo, PhotoScrim, type PhotoSource } from '../../components/Photo';
 import { PhotoCarousel, PhotoViewer } from '../../components/PhotoViewer';
@@ -30,20 +31,22 @@ export function DishHero({ dish, reviews = [] }: { dish: Dish; reviews: Review[]
       {photos.length === 0 ? (
         <Photo source={dish} width={width} height={width * 0.6} borderRadius={0} />
       ) : (
-        <PhotoCarousel
-          photos={photos}
-          height={width}
-          onIndexChange={setIndex}
-          renderPhoto={(photo, photoIndex) => (
-            <Touchable
-              aria-label={t('photo.view')}
-              tabIndex={photoIndex === index ? 0 : -1}
-              onPress={viewer.open}
-            >
-              {photo}
-            </Touchable>
-          )}
-        />
+        <Deferred fallback={<Photo source={dish} width={width} height={width} borderRadius={0} />}>
+          <PhotoCarousel
+            photos={photos}
+            height={width}
+            onIndexChange={setIndex}
+            renderPhoto={(photo, photoIndex) => (
+              <Touchable
+                aria-label={t('photo.view')}
+                tabIndex={photoIndex === index ? 0 : -1}
+                onPress={viewer.open}
+              >
+                {photo}
+              </Touchable>
+            )}
+          />
+        </Deferred>
       )}
       <PhotoScrim style={styles.scrim}>
         <Row wrap fill gap="xs">

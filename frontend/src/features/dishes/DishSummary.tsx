@@ -2,6 +2,7 @@ import type { Dish } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -42,17 +43,19 @@ export function DishSummary({ dish }: { dish: Dish }) {
         </Touchable>
         <DirectionsButton place={place} />
       </Row>
-      {dish.reviewCount > 0 && <DishFigures dish={dish} />}
-      <Row wrap>
-        <Chip
-          icon="bookmark-outline"
-          label={t('lists.addDish')}
-          onPress={() => runAsMember(listSheet.open)}
-          style={styles.action}
-        />
-        <AddToPodiumButton dish={dish} style={styles.action} />
-      </Row>
-      {dish.dietTags.length > 0 && <Notice icon="leaf-outline" message={t('diet.advice')} />}
+      <Deferred>
+        {dish.reviewCount > 0 && <DishFigures dish={dish} />}
+        <Row wrap>
+          <Chip
+            icon="bookmark-outline"
+            label={t('lists.addDish')}
+            onPress={() => runAsMember(listSheet.open)}
+            style={styles.action}
+          />
+          <AddToPodiumButton dish={dish} style={styles.action} />
+        </Row>
+        {dish.dietTags.length > 0 && <Notice icon="leaf-outline" message={t('diet.advice')} />}
+      </Deferred>
       {listSheet.isOpen && <AddToListSheet dish={dish} onClose={listSheet.close} />}
     </Column>
   );
