@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { Overlay } from './Overlay';
@@ -23,24 +24,27 @@ export function Dialog({
   onAnswer,
 }: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const cancelDialog = () => onAnswer(false);
   return (
     <Overlay label={title} onClose={cancelDialog}>
       <Backdrop onPress={cancelDialog} />
-      <View style={styles.container}>
-        <Entrance>
-          <Panel isFeatured style={styles.panel}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text>{message}</Text>
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-            <Button variant="secondary" label={t('common.cancel')} onPress={cancelDialog} />
-          </Panel>
+      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+        <Entrance style={styles.frame}>
+          <ScrollView alwaysBounceVertical={false}>
+            <Panel isFeatured style={styles.panel}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              <Text>{message}</Text>
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => onAnswer(true)}
+              />
+              <Button variant="secondary" label={t('common.cancel')} onPress={cancelDialog} />
+            </Panel>
+          </ScrollView>
         </Entrance>
       </View>
     </Overlay>
@@ -49,5 +53,6 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', padding: space.xl, pointerEvents: 'box-none' },
+  frame: { flexShrink: 1 },
   panel: { padding: space.xl },
 });

@@ -8,7 +8,7 @@ export function Logo({ isLarge }: { isLarge?: boolean }) {
   return (
     <Row gap={isLarge ? 'md' : 'sm'}>
       <Image aria-hidden source={markImage} style={{ width: markSize, height: markSize }} />
-      <Text role="heading" variant={isLarge ? 'logo' : 'title'}>
+      <Text role="heading" variant={isLarge ? 'logo' : 'title'} allowFontScaling={false}>
         Platazo
       </Text>
     </Row>

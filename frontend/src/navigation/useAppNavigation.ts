@@ -11,8 +11,10 @@ export function useAppNavigation() {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      openPage: <Name extends keyof StackParams>(...[name, params]: RouteArguments<Name>) =>
-        navigation.dispatch(StackActions.push(name, params)),
+      openPage: <Name extends keyof StackParams>(...[name, params]: RouteArguments<Name>) => {
+        // The first push takes the focus, so a double tap opens one page.
+        if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
+      },
       openTab: (screen: keyof TabParams) => navigation.dispatch(StackActions.popTo('Tabs', { screen })),
       goBack: () => navigation.goBack(),
     }),

@@ -96,7 +96,15 @@ export function FollowedVerdict({ dish }: { dish: Dish }) {
 const styles = StyleSheet.create({
   start: { alignItems: 'flex-start' },
   end: { alignItems: 'flex-end' },
-  inline: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  inline: {
+    marginLeft: 'auto',
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
   placeLine: { flexDirection: 'row', flexShrink: 1 },
   unshrinkable: { flexShrink: 0 },
 });
