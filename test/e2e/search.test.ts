@@ -93,6 +93,8 @@ test('a top price and the cheapest sort narrow and order the results', async () 
   await publishNearby(author, { dishName: 'Ramen wagyu', price: 28 });
   const phone = await openPhone();
   await searchFor(phone, 'ramen');
+  // The scope tabs arrive with the results and move the chips down.
+  await phone.expectRole('button', 'Best match');
 
   await phone.tapButton('Price');
   await phone.fillField('Another amount', '12,50');

@@ -8,6 +8,9 @@ import { useContentWidth } from './Layout';
 import { Photo, type PhotoSource } from './Photo';
 import { space } from './tokens';
 
+// Long enough for a short flick to reach the next photo, and too short for a usual one to skip it.
+const SNAP_MOMENTUM_SECONDS = 0.12;
+
 interface PhotoCarouselProps {
   photos: PhotoSource[];
   height: number;
@@ -32,6 +35,9 @@ export function PhotoCarousel({
       loop={false}
       defaultIndex={initialIndex}
       renderWindowSize={3}
+      // The default mode undoes a drag of any length that ends at rest.
+      snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM_SECONDS}
       style={{ width, height }}
       // Leaves vertical drags to the page.
       onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-space.md, space.md])}
