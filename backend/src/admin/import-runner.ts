@@ -1,5 +1,4 @@
 import type { Position } from '@platazo/contract';
-import { readBatches } from '../batches';
 import { runTransaction, type Database, type Transaction } from '../db/connection';
 import { findPositionProblems } from './position-check';
 import { assertIntactEncoding, InvalidRowError } from './row-validation';
@@ -23,6 +22,15 @@ interface Importer<Value, Item> {
   /** Returns one outcome for each of `items`, in order. */
   saveItems(transaction: Transaction, items: Item[]): Promise<RowOutcome[]>;
   expectedFormat: string;
+}
+
+async function* readBatches<Row>(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
+  const batch: Row[] = [];
+  for await (const row of rows) {
+    batch.push(row);
+    if (batch.length === BATCH_SIZE) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
 }
 
 /** Prints skipped rows to stdout and progress to stderr. */
@@ -79,7 +87,7 @@ export async function runImport<Value, Item extends Position & { name: string }>
   }
 
   let validRowCount = 0;
-  for await (const batch of readBatches(importer.rows, BATCH_SIZE)) {
+  for await (const batch of readBatches(importer.rows)) {
     const rows = await skipInvalidPositions(parseRows(batch));
     const items = rows.map((row) => row.value);
     const outcomes = await runTransaction(db, (transaction) => importer.saveItems(transaction, items));
