@@ -1,5 +1,5 @@
 import { computeDistanceKm, type Position, type Viewport } from '@platazo/contract';
-import { computeCircleBounds, computeMinDistanceKm, type Bounds } from '../../geo/grid';
+import { BASE_GRID, computeCircleBounds, computeMinDistanceKm, type Bounds } from '../../geo/grid';
 import type { Cell } from './cell';
 import type { SearchIndex } from './search-index';
 
@@ -41,12 +41,13 @@ function overlapsLongitudes(bounds: Bounds, west: number, east: number): boolean
 /** Returns the cells that may have places in the region, nearest first. */
 export function listRegionCells(index: SearchIndex, { bounds, center, radiusKm }: Region) {
   const cells: { cell: Cell; minDistanceKm: number }[] = [];
-  for (const cell of index.cells.values()) {
-    const { south, north, west, east } = cell.bounds;
-    if (north < bounds.south || south > bounds.north || !overlapsLongitudes(bounds, west, east)) continue;
+  const { firstId, lastId } = BASE_GRID.getCellBand(bounds);
+  index.cells.forEach((cell, id) => {
+    if (id < firstId || id > lastId || !overlapsLongitudes(bounds, cell.bounds.west, cell.bounds.east))
+      return;
     const minDistanceKm = center ? computeMinDistanceKm(center, cell.bounds) : 0;
     if (minDistanceKm <= radiusKm) cells.push({ cell, minDistanceKm });
-  }
+  });
   return cells.sort((a, b) => a.minDistanceKm - b.minDistanceKm);
 }
 

@@ -16,6 +16,7 @@ export interface KnownWord {
 }
 
 const ANALYZED_NAME_CACHE_SIZE = 5000;
+const MAX_INDEXED_PREFIX_LENGTH = 3;
 
 /** Sets one bit for each letter of `word`. Letters may share a bit. */
 export function buildLetterMask(word: string): number {
@@ -34,7 +35,7 @@ export class Vocabulary {
   readonly #dishCounts: number[] = [];
   readonly #cuisines: Cuisine[] = [];
   readonly #postings = new Map<string, number[]>();
-  readonly #wordsByInitial = new Map<string, KnownWord[]>();
+  readonly #stemsByPrefix = new Map<string, string[]>();
   readonly #wordsByLength = new Map<number, KnownWord[]>();
   readonly #termsByName = new LRUCache<string, string[]>({
     max: ANALYZED_NAME_CACHE_SIZE,
@@ -54,7 +55,9 @@ export class Vocabulary {
       return;
     }
     const word = { term, spelling, letterMask: buildLetterMask(term) };
-    appendToGroup(this.#wordsByInitial, term.charAt(0), word);
+    for (let length = 1; length <= Math.min(term.length, MAX_INDEXED_PREFIX_LENGTH); length += 1) {
+      appendToGroup(this.#stemsByPrefix, term.slice(0, length), term);
+    }
     appendToGroup(this.#wordsByLength, term.length, word);
   }
 
@@ -104,8 +107,8 @@ export class Vocabulary {
 
   /** Returns the stems that start with `prefix`. */
   listCompletions(prefix: string): string[] {
-    const words = this.#wordsByInitial.get(prefix.charAt(0)) ?? [];
-    return words.filter(({ term }) => term.startsWith(prefix)).map(({ term }) => term);
+    const stems = this.#stemsByPrefix.get(prefix.slice(0, MAX_INDEXED_PREFIX_LENGTH)) ?? [];
+    return stems.filter((stem) => stem.startsWith(prefix));
   }
 
   /** Returns the words of dish names and of the lexicon whose stem has `length` letters. */
