@@ -1,3 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({ test: { projects: ['test/*/vitest.config.ts'] } });
+// More workers could exceed PostgreSQL's default of 100 connections.
+const maxWorkers = Math.min(availableParallelism(), 3);
+
+export default defineConfig({ test: { projects: ['test/*/vitest.config.ts'], maxWorkers } });

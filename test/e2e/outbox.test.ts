@@ -185,6 +185,20 @@ test('a similar place found on reconnect is asked about once for all the drafts 
   ]);
 });
 
+test('discarding a draft after a lost reply deletes the review that was published', async () => {
+  const phone = await openPhone({ member });
+  await fillPost(phone, { price: '5' });
+  const { handledRoute } = await interceptReply(phone, '/reviews');
+  await phone.tapButton('Publish');
+  await (await handledRoute).abort();
+
+  await phone.tapButton('Discard');
+  await phone.expectText('Discard this draft?');
+  await phone.tapButton('Discard');
+
+  await expect.poll(listPublishedNames).toEqual([]);
+});
+
 test('an edit made after a lost reply reaches the published review', async () => {
   const phone = await openPhone({ member });
   await fillPost(phone, { price: '5' });

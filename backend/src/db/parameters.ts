@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-type ScalarType = 'integer' | 'float8' | 'pg_snapshot' | 'text' | 'tsquery' | 'uuid';
+type ScalarType = 'integer' | 'pg_snapshot' | 'text' | 'uuid';
 
 /**
  * Passes a parameter through a subquery. With its value hidden from the planner, PostgreSQL settles on one

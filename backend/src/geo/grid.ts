@@ -8,10 +8,8 @@ export interface Bounds {
   east: number;
 }
 
-/** Cells with consecutive ids. */
-export interface CellRange extends Bounds {
-  firstId: number;
-  lastId: number;
+interface GridCell extends Bounds {
+  id: number;
 }
 
 interface NearbyCell {
@@ -78,51 +76,40 @@ export function createGrid(cellSizeDegrees: number) {
     return row * maxColumnCount + (getColumn(lng, columnCount) % columnCount);
   }
 
-  function buildRange(row: number, firstColumn: number, lastColumn: number): CellRange {
-    const columnCount = countColumns(row);
-    return {
-      firstId: row * maxColumnCount + firstColumn,
-      lastId: row * maxColumnCount + lastColumn,
-      south: row * cellSizeDegrees - 90,
-      north: Math.min(90, (row + 1) * cellSizeDegrees - 90),
-      west: (firstColumn / columnCount) * 360 - 180,
-      east: ((lastColumn + 1) / columnCount) * 360 - 180,
-    };
-  }
-
-  /** Covers `bounds` with ranges of at most `maxLength` cells, each within one row. */
-  function listCellRanges({ south, north, west, east }: Bounds, maxLength: number): CellRange[] {
-    const ranges: CellRange[] = [];
+  function listCellsInBounds({ south, north, west, east }: Bounds): GridCell[] {
+    const cells: GridCell[] = [];
     for (let row = getRow(south); row <= getRow(north); row += 1) {
       const columnCount = countColumns(row);
       const firstColumn = getColumn(west, columnCount);
       const cellCount = Math.min(columnCount, getColumn(east, columnCount) - firstColumn + 1);
-      for (let offset = 0; offset < cellCount;) {
+      for (let offset = 0; offset < cellCount; offset += 1) {
         const column = (firstColumn + offset + columnCount) % columnCount;
-        const length = Math.min(maxLength, cellCount - offset, columnCount - column);
-        ranges.push(buildRange(row, column, column + length - 1));
-        offset += length;
+        cells.push({
+          id: row * maxColumnCount + column,
+          south: row * cellSizeDegrees - 90,
+          north: Math.min(90, (row + 1) * cellSizeDegrees - 90),
+          west: (column / columnCount) * 360 - 180,
+          east: ((column + 1) / columnCount) * 360 - 180,
+        });
       }
     }
-    return ranges;
+    return cells;
   }
 
-  /** Returns one range with every cell in the rows of `bounds`, all around the globe. */
-  function getCellBand(bounds: Bounds): CellRange {
-    const northRow = getRow(bounds.north);
-    const { lastId, north, east } = buildRange(northRow, 0, countColumns(northRow) - 1);
-    return { ...buildRange(getRow(bounds.south), 0, 0), lastId, north, east };
+  /** Returns the id range of every cell in the rows of `bounds`, all around the globe. */
+  function getCellBand({ south, north }: Bounds) {
+    return { firstId: getRow(south) * maxColumnCount, lastId: (getRow(north) + 1) * maxColumnCount - 1 };
   }
 
   /** Returns the cells that intersect the circle, nearest first. */
   function listCellsInCircle(center: Position, radiusKm: number): NearbyCell[] {
-    return listCellRanges(computeCircleBounds(center, radiusKm), 1)
-      .map((cell) => ({ id: cell.firstId, minDistanceKm: computeMinDistanceKm(center, cell) }))
+    return listCellsInBounds(computeCircleBounds(center, radiusKm))
+      .map((cell) => ({ id: cell.id, minDistanceKm: computeMinDistanceKm(center, cell) }))
       .filter((cell) => cell.minDistanceKm <= radiusKm)
       .sort((a, b) => a.minDistanceKm - b.minDistanceKm);
   }
 
-  return { getCellId, getCellBand, listCellRanges, listCellsInCircle };
+  return { getCellId, getCellBand, listCellsInCircle };
 }
 
 /** Cells of about 5.6 km. Their ids are stored in the database, so changing the size needs a migration. */

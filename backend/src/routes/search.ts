@@ -1,10 +1,8 @@
 import { endpoints } from '@platazo/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
-import { loadDishes } from '../db/dishes';
-import { resolveDishId } from '../db/merges';
-import { requireFound } from '../errors';
 import { registerEndpoint } from '../http/endpoint';
+import { requireDish } from '../services/reviews/dish-details';
 import {
   findNearestMatchOutside,
   listBlockingFilters,
@@ -31,7 +29,6 @@ export function registerSearchRoutes(app: FastifyInstance, context: AppContext):
   }));
 
   registerEndpoint(app, endpoints.listSimilarDishes, async ({ viewerId, params }) => {
-    const [dish] = await loadDishes(context, null, [await resolveDishId(context.db, params.id)]);
-    return { items: await listSimilarDishes(context, viewerId, requireFound(dish)) };
+    return { items: await listSimilarDishes(context, viewerId, await requireDish(context, null, params.id)) };
   });
 }

@@ -22,7 +22,7 @@ import type { Endpoint } from './definition';
 export const SEARCH_SORTS = ['best', 'nearest', 'cheapest', 'most_reviewed'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
-export const MATCH_TYPES = ['whole_name', 'all_words', 'lexicon', 'cuisine', 'corrected'] as const;
+const MATCH_TYPES = ['whole_name', 'all_words', 'lexicon', 'cuisine', 'corrected'] as const;
 export type MatchType = (typeof MATCH_TYPES)[number];
 
 /** Shared by Search and Map. */
@@ -72,14 +72,14 @@ const dishSearchQuery = z.object({
 });
 export type DishSearchQuery = z.output<typeof dishSearchQuery>;
 
-export const dishMatchSchema = dishSchema.extend({
+const dishMatchSchema = dishSchema.extend({
   distanceKm: z.number(),
   /** Null when the search has no text, or only a diet phrase. */
   matchType: z.enum(MATCH_TYPES).nullable(),
 });
 export type DishMatch = z.infer<typeof dishMatchSchema>;
 
-export const mapPinSchema = z.object({
+const mapPinSchema = z.object({
   placeId: z.string(),
   placeName: z.string(),
   /** Where to draw the pin. At street level, pins that would overlap are moved apart. */
@@ -91,7 +91,7 @@ export const mapPinSchema = z.object({
 });
 export type MapPin = z.infer<typeof mapPinSchema>;
 
-export const mapClusterSchema = z.object({
+const mapClusterSchema = z.object({
   id: z.string(),
   lat: z.number(),
   lng: z.number(),

@@ -64,14 +64,17 @@ export async function createPhone(
       consoleErrors.push(message.text());
   });
 
-  // Chromium's own offline mode would also block the app's bundle, which a phone has installed.
+  // Chromium's own offline mode would also block the app's and the map's scripts, which a phone has installed.
   let isOffline = false;
   await page.addInitScript(() =>
     Object.defineProperty(navigator, 'onLine', { get: () => sessionStorage.isOffline !== 'true' }),
   );
   async function setOffline(value: boolean) {
     if (value && !isOffline)
-      await context.route(`${apiUrl}/**`, (route) => (isOffline ? route.abort() : route.fallback()));
+      await context.route(
+        (url) => url.origin === apiUrl && !url.pathname.endsWith('.mjs'),
+        (route) => (isOffline ? route.abort() : route.fallback()),
+      );
     isOffline = value;
     await page.evaluate((offline) => {
       sessionStorage.isOffline = offline;

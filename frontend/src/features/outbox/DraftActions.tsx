@@ -1,8 +1,10 @@
+import { endpoints } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useFeedback } from '../../components/Feedback';
 import { Row } from '../../components/Layout';
+import { useServices } from '../../data/services';
 import { useAppDispatch } from '../../data/store';
 import { deleteDraft, reopenDraft, updateDraft, type Draft } from '../../data/store/drafts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -16,8 +18,9 @@ export interface DraftProps {
 function useDiscardDraft() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { api, queryClient } = useServices();
   const { requestConfirmation } = useFeedback();
-  return async function discardDraft({ id, isQueued }: Draft): Promise<void> {
+  return async function discardDraft({ id, isQueued, unconfirmedValues }: Draft): Promise<void> {
     // The outbox must not send the draft while the question is on screen.
     dispatch(updateDraft({ id, isQueued: false }));
     const isConfirmed = await requestConfirmation({
@@ -27,6 +30,13 @@ function useDiscardDraft() {
       isDestructive: true,
     });
     dispatch(isConfirmed ? deleteDraft(id) : updateDraft({ id, isQueued }));
+    // A request whose reply was lost may have published the review. If this fails, it shows on the profile.
+    if (isConfirmed && unconfirmedValues) {
+      api.call(endpoints.deleteReview, { params: { id } }).then(
+        () => queryClient.invalidateQueries(),
+        () => undefined,
+      );
+    }
   };
 }
 
