@@ -10,8 +10,9 @@ import { registerEndpoint } from '../http/endpoint';
 import { getMapMarkers } from '../services/search/map-markers';
 import { buildDishMatcher } from '../services/search/matcher';
 import { listPlaceMatches } from '../services/search/place-matches';
-import { getSortKey, rankDishes } from '../services/search/ranking';
+import { getSortKey } from '../services/search/ranking';
 import { buildCircleRegion, buildViewportRegion } from '../services/search/regions';
+import { findTopDishes } from '../services/search/top-dishes';
 
 const PIN_DISH_COUNT = 10;
 
@@ -21,8 +22,11 @@ export function registerMapRoutes(app: FastifyInstance, context: AppContext): vo
   );
 
   registerEndpoint(app, endpoints.listMapDishes, async ({ viewerId, query }) => {
-    const matcher = await buildDishMatcher(context, viewerId, query, buildViewportRegion(query));
-    const rankedDishes = rankDishes(matcher, { sort: 'score', limit: query.limit + 1, cursor: query.cursor });
+    const rankedDishes = await findTopDishes(context, viewerId, query, buildViewportRegion(query), {
+      sort: 'score',
+      limit: query.limit + 1,
+      cursor: query.cursor,
+    });
     return buildPage(rankedDishes.map(getSortKey), query.limit, (ids) => loadDishes(context, viewerId, ids));
   });
 

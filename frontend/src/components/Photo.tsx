@@ -67,7 +67,7 @@ export function PhotoScrim({ children, style }: ViewProps) {
     <View style={[styles.scrim, style]}>
       <LinearGradient
         colors={[colors.clear, colors.backdrop, colors.scrim]}
-        locations={[0, 0.45, 1]}
+        locations={[0, 0.36, 1]}
         style={styles.gradient}
       />
       {children}

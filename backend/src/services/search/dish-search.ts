@@ -17,6 +17,7 @@ import { buildDishMatcher, listActiveFilters, NO_FILTERS } from './matcher';
 import { listPlaceMatches } from './place-matches';
 import { getSortKey, rankDishes, type RankedDish } from './ranking';
 import { buildCircleRegion } from './regions';
+import { findTopDishes } from './top-dishes';
 
 const NEAREST_MATCH_RADIUS_KM = 100;
 const SIMILAR_DISH_RADIUS_KM = 10;
@@ -73,8 +74,13 @@ export async function buildSearchPage(
 
 export async function searchDishes(context: AppContext, viewerId: string | null, query: DishSearchQuery) {
   const { sort, limit, cursor } = query;
-  const matcher = await buildDishMatcher(context, viewerId, query, buildCircleRegion(query, query.radius));
-  return buildSearchPage(context, viewerId, query, rankDishes(matcher, { sort, cursor, limit: limit + 1 }));
+  const region = buildCircleRegion(query, query.radius);
+  const rankedDishes = await findTopDishes(context, viewerId, query, region, {
+    sort,
+    cursor,
+    limit: limit + 1,
+  });
+  return buildSearchPage(context, viewerId, query, rankedDishes);
 }
 
 /** Returns the nearest match, or null when there is none or it lies inside the radius. */

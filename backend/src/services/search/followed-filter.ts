@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { hideParameter } from '../../db/parameters';
+import { isFollowedBy } from '../../db/users';
 import { BASE_GRID } from '../../geo/grid';
 import type { Region } from './regions';
 
@@ -20,4 +21,29 @@ export async function loadFollowedDishIds(
       and is_visible and (cell between ${firstId} and ${lastId}) is true`,
   );
   return row?.ids ?? Buffer.alloc(0);
+}
+
+export async function keepFollowedDishes<Candidate extends { id: string }>(
+  connection: Connection,
+  viewerId: string | null,
+  candidates: Candidate[],
+): Promise<Candidate[]> {
+  const candidateIds = candidates.map(({ id }) => id);
+  const rows = await queryPrepared(
+    connection,
+    sql<{ dish_id: string }>`
+    select dish_id from reviews
+    where dish_id = any(${hideParameter(candidateIds, 'uuid[]')}) and is_visible
+      and ${isFollowedBy(viewerId, 'reviews.author_id')}`,
+  );
+  const followedIds = new Set(rows.map((row) => row.dish_id));
+  return candidates.filter(({ id }) => followedIds.has(id));
+}
+
+export async function countFollowees(connection: Connection, viewerId: string | null): Promise<number> {
+  const [stats] = await queryPrepared(
+    connection,
+    sql<{ following_count: number }>`select following_count from user_stats where user_id = ${viewerId}`,
+  );
+  return stats?.following_count ?? 0;
 }

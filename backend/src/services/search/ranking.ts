@@ -24,7 +24,7 @@ export interface RankedDish extends SortKey {
   interpretation: Interpretation | undefined;
 }
 
-interface RankingRequest {
+export interface RankingRequest {
   sort: SearchSort | 'score';
   limit: number;
   cursor?: string;

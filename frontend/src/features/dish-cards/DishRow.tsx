@@ -55,7 +55,9 @@ export function DishRow({
           </Text>
           <Row wrap style={styles.figures}>
             {detail === 'place' ? (
-              <PlaceLine place={dish.place} />
+              <Row style={styles.place}>
+                <PlaceLine place={dish.place} />
+              </Row>
             ) : (
               <VerdictCounts counts={dish.verdictCounts} />
             )}
@@ -81,5 +83,7 @@ const styles = StyleSheet.create({
   },
   withoutAccessory: { paddingRight: space.md },
   rank: { minWidth: 20, flexShrink: 0 },
+  // A long name is shortened before it pushes the price onto another line.
+  place: { flexGrow: 1, flexBasis: 115 },
   figures: { rowGap: 0 },
 });

@@ -2,7 +2,7 @@ import { VERDICT_POINTS } from '@platazo/contract';
 import range from 'lodash/range';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { FigureTile } from '../../components/FigureTile';
 import { useHaptics } from '../../components/haptics';
@@ -19,6 +19,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useOpenDish } from '../dish-cards/useOpenDish';
 
 const PHOTO_WIDTH = 150;
+const SHORT_SCREEN_HEIGHT = 720;
 const SPARK_COUNT = 14;
 const SPARK_RADIUS = { x: 132, y: 116 };
 
@@ -52,12 +53,13 @@ function Sparks() {
 export function Celebration({ result: { review, dish, rankAtPlace } }: { result: PublishResult }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const openDish = useOpenDish(dish.id);
   const playHaptic = useEffectEvent(useHaptics());
   useEffect(() => playHaptic('success'), []);
   return (
     <Column gap="xs">
-      <View style={styles.stage}>
+      <View style={[styles.stage, isShortScreen && styles.smallStage]}>
         <Sparks />
         <Photo source={review} width={PHOTO_WIDTH} borderRadius={radius.panel} style={styles.photo} />
         <View style={styles.verdict}>
@@ -87,6 +89,7 @@ export function Celebration({ result: { review, dish, rankAtPlace } }: { result:
 
 const styles = StyleSheet.create({
   stage: { height: 2 * SPARK_RADIUS.y + space.xl, alignItems: 'center', justifyContent: 'center' },
+  smallStage: { marginVertical: -space.xxl, transform: [{ scale: 0.75 }] },
   sparks: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   spark: { position: 'absolute' },
   photo: { borderWidth: 2, borderColor: colors.figure },
