@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createTown } from '../support/search';
 import { useTestServer } from '../support/server';
+import { insertMembers } from '../support/social';
 
 const server = useTestServer();
 
@@ -40,24 +41,36 @@ describe('filters', () => {
     expect(await town.searchNames({ maxPrice: 4.35 })).toEqual(['At the limit']);
   });
 
-  test.each([0, 150, 1100])(
+  async function createFollower(followeeId: string, otherFolloweeCount: number) {
+    const viewer = await server.createMember();
+    const followeeIds = [followeeId, ...(await insertMembers(server, otherFolloweeCount))];
+    await server.query('insert into follows (follower_id, followee_id) select $1, unnest($2::uuid[])', [
+      viewer.id,
+      followeeIds,
+    ]);
+    return viewer;
+  }
+
+  test.each([0, 1100])(
     'followedOnly keeps the dishes of followees, with %i more followees',
     async (count) => {
       const town = createTown(server);
       const { author } = await town.addDish('Followed');
       await town.addDish('Not followed');
-      const viewer = await server.createMember();
-      await viewer.put(`/users/${author.id}/follow`);
-      await server.query(
-        `with followees as (
-        insert into users (email, language) select gen_random_uuid() || '@example.test', 'en' from generate_series(1, $2) returning id
-      ) insert into follows (follower_id, followee_id) select $1, id from followees`,
-        [viewer.id, count],
-      );
+      const viewer = await createFollower(author.id, count);
 
       expect(await town.searchNames({ followedOnly: true }, viewer)).toEqual(['Followed']);
     },
   );
+
+  test('with over a thousand followees, followedOnly finds a dish that ranks below many pages of others', async () => {
+    const town = createTown(server);
+    const { author } = await town.addDish('Followed', { distanceKm: 4 });
+    for (let index = 0; index < 21; index += 1) await town.addDish(`Not followed ${index}`);
+    const viewer = await createFollower(author.id, 1100);
+
+    expect(await town.searchNames({ followedOnly: true, limit: 1 }, viewer)).toEqual(['Followed']);
+  });
 
   test.each([
     'lat=91&lng=0',
