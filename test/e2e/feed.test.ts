@@ -195,6 +195,24 @@ test('scrolling pages in older reviews and keeps few cards mounted', async () =>
   expect(await phone.getByTestId('review-card').count()).toBeLessThan(15);
 });
 
+test('few cards stay mounted when the render window starts between two cards', async () => {
+  const { member, friend, place } = await createFollower();
+  for (let index = 0; index < 45; index += 1)
+    await publishWithoutUpload(server, friend, { placeId: place.id, dishName: `Tapa ${index}` });
+  const phone = await openPhone({ member });
+  await scrollToText(phone, 'Paella');
+  const cards = phone.getByTestId('review-card');
+
+  // The first two cards are always mounted, and the window starts two screens above the viewport.
+  const firstWindowCard = await cards.nth(2).boundingBox();
+  await phone.getByTestId('feed').evaluate((feed, spaceY) => {
+    feed.scrollTop += spaceY - feed.getBoundingClientRect().y + 2 * feed.clientHeight;
+  }, firstWindowCard.y - 4);
+  await phone.page.waitForTimeout(2000);
+
+  expect(await cards.count()).toBeLessThan(15);
+});
+
 test('a profile shows "Follows you" and the dishes both rated, and following updates its count', async () => {
   const { member, friend, place } = await createFollower();
   await member.publishReview({ placeId: place.id, dishName: 'Paella' });

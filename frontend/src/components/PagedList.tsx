@@ -1,6 +1,13 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import type { PagedQuery } from '../data/queries/usePagedQuery';
 import { useIsOnline } from '../data/useIsOnline';
 import { Deferred } from './Deferred';
@@ -34,6 +41,11 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
       <ActivityIndicator aria-label={t('common.loading')} color={colors.gold} style={styles.spinner} />
     )
   );
+}
+
+/** Not a `gap`: FlatList resolves an offset between two cells to index 0, and then mounts every row from there. */
+function RowSeparator() {
+  return <View style={styles.separator} />;
 }
 
 /** A virtualized, endlessly paged list with pull to refresh and every query state. */
@@ -88,14 +100,20 @@ export function PagedList<Item>({
           {noticePosition === 'below-header' && notice}
         </Column>
       }
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={query.items ? empty : fallback}
       ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponentStyle={styles.footer}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter, gap: space.sm },
+  content: { paddingHorizontal: space.gutter },
+  header: { paddingBottom: space.sm },
+  separator: { height: space.sm },
+  footer: { paddingTop: space.sm },
   spinner: { padding: space.lg },
 });
