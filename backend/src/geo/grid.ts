@@ -1,4 +1,10 @@
-import { computeDistanceKm, convertToRadians, EARTH_RADIUS_KM, type Position } from '@platazo/contract';
+import {
+  computeDistanceKm,
+  convertToRadians,
+  EARTH_RADIUS_KM,
+  type Position,
+  type Viewport,
+} from '@platazo/contract';
 
 /** `west` must not exceed `east`; either may lie beyond ±180 to cross the antimeridian. */
 export interface Bounds {
@@ -23,6 +29,10 @@ const DISTANCE_TOLERANCE_KM = 1e-6;
 
 export const convertToDegrees = (radians: number) => (radians * 180) / Math.PI;
 export const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+
+export function computeViewportBounds({ south, north, west, east }: Viewport): Bounds {
+  return { south, north, west, east: west > east ? east + 360 : east };
+}
 
 /** Returns a lower bound of the distance to any point of `cell`, which must not cross the antimeridian. */
 export function computeMinDistanceKm(center: Position, cell: Bounds): number {

@@ -1,5 +1,5 @@
 import type { Position, Viewport } from '@platazo/contract';
-import { clamp } from '../../geo/grid';
+import { clamp, computeViewportBounds } from '../../geo/grid';
 import { computeMapDistance, projectPosition, unprojectPoint, type MapPoint } from '../../geo/mercator';
 
 const SCREEN_PIXELS = { width: 390, height: 700 };
@@ -19,17 +19,11 @@ export interface PlaceGroup extends Position {
   findDishId(): string | undefined;
 }
 
-/** Returns the corners of `viewport` on the map. `southEast.x` exceeds 1 across the antimeridian. */
-export function projectViewport({ south, north, west, east }: Viewport) {
-  return {
-    northWest: projectPosition({ lat: north, lng: west }),
-    southEast: projectPosition({ lat: south, lng: west > east ? east + 360 : east }),
-  };
-}
-
 /** Returns the least map distance between markers, and the zoom whose tiles are just smaller than that. */
 export function computeMarkerScale(viewport: Viewport) {
-  const { northWest, southEast } = projectViewport(viewport);
+  const { south, north, west, east } = computeViewportBounds(viewport);
+  const northWest = projectPosition({ lat: north, lng: west });
+  const southEast = projectPosition({ lat: south, lng: east });
   const pixelSize = Math.max(
     (southEast.x - northWest.x) / SCREEN_PIXELS.width,
     (southEast.y - northWest.y) / SCREEN_PIXELS.height,

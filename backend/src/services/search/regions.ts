@@ -1,5 +1,11 @@
 import { computeDistanceKm, type Position, type Viewport } from '@platazo/contract';
-import { BASE_GRID, computeCircleBounds, computeMinDistanceKm, type Bounds } from '../../geo/grid';
+import {
+  BASE_GRID,
+  computeCircleBounds,
+  computeMinDistanceKm,
+  computeViewportBounds,
+  type Bounds,
+} from '../../geo/grid';
 import type { Cell } from './cell';
 import type { SearchIndex } from './search-index';
 
@@ -18,12 +24,8 @@ export function buildCircleRegion({ lat, lng }: Position, radiusKm: number): Reg
   return { bounds: computeCircleBounds(center, radiusKm + BOX_MARGIN_KM), center, radiusKm };
 }
 
-export function buildViewportRegion({ south, north, west, east }: Viewport): Region {
-  return {
-    bounds: { south, north, west, east: west > east ? east + 360 : east },
-    center: null,
-    radiusKm: Infinity,
-  };
+export function buildViewportRegion(viewport: Viewport): Region {
+  return { bounds: computeViewportBounds(viewport), center: null, radiusKm: Infinity };
 }
 
 /** The distance from the region's center to a place; 0 in a viewport. */
