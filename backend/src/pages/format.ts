@@ -1,9 +1,4 @@
-import type { Language, Place } from '@platazo/contract';
-
-/** Joins the parts that are set with middle dots. */
-export function joinDetails(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinDetails, type Language, type Place } from '@platazo/contract';
 
 export function formatPlace({ name, city }: Place): string {
   return joinDetails(name, city);

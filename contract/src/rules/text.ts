@@ -64,3 +64,8 @@ export function splitWords(text: string): string[] {
       .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? []
   );
 }
+
+/** Joins the non-empty parts of a detail line. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

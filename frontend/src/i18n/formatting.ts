@@ -34,8 +34,3 @@ export function formatTimeAgo(timestamp: string | number, language: Language): s
 export function formatDate(timestamp: string, language: Language): string {
   return dayjs(timestamp).locale(language).format('ll');
 }
-
-/** Joins the non-empty parts of a detail line. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

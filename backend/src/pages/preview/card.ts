@@ -2,12 +2,13 @@ import {
   computeMedianVerdict,
   CUISINE_LABELS,
   formatPrice,
+  joinDetails,
   type Language,
   type ListDetail,
   type Verdict,
 } from '@platazo/contract';
 import type { SharedDish, SharedProfile, SharedReview } from '../../services/sharing/content';
-import { formatPlace, joinDetails } from '../format';
+import { formatPlace } from '../format';
 import type { PageLocale } from '../locale';
 import { isDrawable } from './typesetting';
 

@@ -3,13 +3,14 @@ import {
   CUISINE_LABELS,
   DIET_TAG_LABELS,
   formatPrice,
+  joinDetails,
   PORTION_LABELS,
   VERDICT_LABELS,
   type Dish,
   type Review,
 } from '@platazo/contract';
 import type { SharedDish } from '../../services/sharing/content';
-import { formatDate, formatPlace, joinDetails } from '../format';
+import { formatDate, formatPlace } from '../format';
 import { html, type Html } from '../html';
 import type { PageLocale } from '../locale';
 import { VERDICT_COLORS } from '../tokens';

@@ -1,5 +1,4 @@
-import type { ListDetail } from '@platazo/contract';
-import { joinDetails } from '../format';
+import { joinDetails, type ListDetail } from '@platazo/contract';
 import { html } from '../html';
 import type { PageLocale } from '../locale';
 import { renderDishRow } from './dish-row';

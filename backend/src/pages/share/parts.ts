@@ -1,6 +1,7 @@
 import {
   getSharePath,
   getSizedPhotoUrl,
+  joinDetails,
   VERDICT_LABELS,
   type Dish,
   type PhotoSize,
@@ -10,7 +11,6 @@ import {
   type Verdict,
 } from '@platazo/contract';
 import { MARK_URL } from '../assets';
-import { joinDetails } from '../format';
 import { html, type Html } from '../html';
 import type { PageLocale } from '../locale';
 import { ICON_PATHS, VERDICT_COLORS, type IconName } from '../tokens';

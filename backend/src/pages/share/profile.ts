@@ -1,6 +1,5 @@
-import type { ListSummary, Podium, Profile, Review } from '@platazo/contract';
+import { joinDetails, type ListSummary, type Podium, type Profile, type Review } from '@platazo/contract';
 import type { SharedProfile } from '../../services/sharing/content';
-import { joinDetails } from '../format';
 import { html, type Html } from '../html';
 import type { PageLocale } from '../locale';
 import {

@@ -1,6 +1,6 @@
-import { formatPrice, PORTION_LABELS, VERDICT_LABELS } from '@platazo/contract';
+import { formatPrice, joinDetails, PORTION_LABELS, VERDICT_LABELS } from '@platazo/contract';
 import type { SharedReview } from '../../services/sharing/content';
-import { formatDate, formatPlace, joinDetails } from '../format';
+import { formatDate, formatPlace } from '../format';
 import { html } from '../html';
 import type { PageLocale } from '../locale';
 import { renderDishRow } from './dish-row';

@@ -1,4 +1,4 @@
-import type { ActivityGroup } from '@platazo/contract';
+import { joinDetails, type ActivityGroup } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { MIN_TOUCH_SIZE, space } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useMember } from '../../data/store';
-import { formatTimeAgo, joinDetails } from '../../i18n/formatting';
+import { formatTimeAgo } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PAGE_BY_TARGET_TYPE } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

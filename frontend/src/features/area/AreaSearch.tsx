@@ -1,4 +1,4 @@
-import { computeDistanceKm, endpoints, type Area } from '@platazo/contract';
+import { computeDistanceKm, endpoints, joinDetails, type Area } from '@platazo/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { QueryFallback } from '../../components/QueryState';
 import { SearchField } from '../../components/SearchField';
 import { useApiQuery } from '../../data/queries/useApiQuery';
 import { useDebouncedText } from '../../data/useDebouncedText';
-import { formatDistance, joinDetails } from '../../i18n/formatting';
+import { formatDistance } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAreaPosition } from './useArea';
 

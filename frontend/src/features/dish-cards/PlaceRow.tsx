@@ -1,7 +1,7 @@
-import { computeDistanceKm, type Place, type Position } from '@platazo/contract';
+import { computeDistanceKm, joinDetails, type Place, type Position } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/MenuRow';
-import { formatDistance, joinDetails } from '../../i18n/formatting';
+import { formatDistance } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 
 export function usePlaceSummary(place: Place | undefined, origin: Position | null): string {

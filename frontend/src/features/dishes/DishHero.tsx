@@ -1,4 +1,4 @@
-import { CUISINE_LABELS, DIET_TAG_LABELS, type Dish, type Review } from '@platazo/contract';
+import { CUISINE_LABELS, DIET_TAG_LABELS, joinDetails, type Dish, type Review } from '@platazo/contract';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../components/useDisclosure';
-import { joinDetails } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 
 /** The cover followed by the photos of the loaded reviews, under the dish's tags. */

@@ -1,4 +1,4 @@
-import type { Dish } from '@platazo/contract';
+import { joinDetails, type Dish } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -10,7 +10,6 @@ import { Text } from '../../components/Text';
 import { MIN_TOUCH_SIZE, space } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../components/useDisclosure';
-import { joinDetails } from '../../i18n/formatting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDistanceLabel } from '../area/useArea';
 import { AddToListSheet } from '../lists/AddToListSheet';

@@ -1,4 +1,4 @@
-import type { ListDetail } from '@platazo/contract';
+import { joinDetails, type ListDetail } from '@platazo/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,6 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { space } from '../../components/tokens';
 import { useIsOwnUser } from '../../data/store';
-import { joinDetails } from '../../i18n/formatting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DishRow } from '../dish-cards/DishRow';
 import { UserLink } from '../follows/UserRow';

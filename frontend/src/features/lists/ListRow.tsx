@@ -1,4 +1,4 @@
-import type { ListSummary } from '@platazo/contract';
+import { joinDetails, type ListSummary } from '@platazo/contract';
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
@@ -9,7 +9,6 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useIsOwnUser } from '../../data/store';
-import { joinDetails } from '../../i18n/formatting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const NARROW_WIDTH = 360;

@@ -1,4 +1,10 @@
-import { endpoints, PHOTO_ASPECT_RATIO, type ReportGroup, type ReportPreview } from '@platazo/contract';
+import {
+  endpoints,
+  joinDetails,
+  PHOTO_ASPECT_RATIO,
+  type ReportGroup,
+  type ReportPreview,
+} from '@platazo/contract';
 import { Image } from 'expo-image';
 import isEqual from 'lodash/isEqual';
 import uniqWith from 'lodash/uniqWith';
@@ -15,7 +21,7 @@ import { TextButton } from '../../components/TextButton';
 import { radius } from '../../components/tokens';
 import { useWrite } from '../../components/useWrite';
 import { useServices } from '../../data/services';
-import { formatTimeAgo, joinDetails } from '../../i18n/formatting';
+import { formatTimeAgo } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PAGE_BY_TARGET_TYPE } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

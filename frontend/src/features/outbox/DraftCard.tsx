@@ -1,9 +1,10 @@
+import { joinDetails } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { VerdictBadge } from '../../components/Verdict';
-import { formatTimeAgo, joinDetails } from '../../i18n/formatting';
+import { formatTimeAgo } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { DraftActions, type DraftProps } from './DraftActions';
 import { DraftPhoto } from './DraftPhoto';

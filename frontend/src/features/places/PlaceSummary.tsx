@@ -1,11 +1,10 @@
-import type { Place } from '@platazo/contract';
+import { joinDetails, type Place } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import { joinDetails } from '../../i18n/formatting';
 import { useDistanceLabel } from '../area/useArea';
 import { MiniMap } from '../map/MiniMap';
 import { DirectionsButton } from './DirectionsButton';

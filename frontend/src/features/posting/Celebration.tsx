@@ -1,4 +1,4 @@
-import { VERDICT_POINTS } from '@platazo/contract';
+import { joinDetails, VERDICT_POINTS } from '@platazo/contract';
 import range from 'lodash/range';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { TextButton } from '../../components/TextButton';
 import { colors, radius, space } from '../../components/tokens';
 import { VerdictBadge } from '../../components/Verdict';
 import type { PublishResult } from '../../data/store/drafts';
-import { formatDecimal, joinDetails } from '../../i18n/formatting';
+import { formatDecimal } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useOpenDish } from '../dish-cards/useOpenDish';
 

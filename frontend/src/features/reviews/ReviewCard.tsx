@@ -1,4 +1,4 @@
-import type { Review } from '@platazo/contract';
+import { joinDetails, type Review } from '@platazo/contract';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import { PhotoViewer } from '../../components/PhotoViewer';
 import { TextButton } from '../../components/TextButton';
 import { space } from '../../components/tokens';
 import { useDisclosure } from '../../components/useDisclosure';
-import { formatTimeAgo, joinDetails } from '../../i18n/formatting';
+import { formatTimeAgo } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FollowButton } from '../follows/FollowButton';

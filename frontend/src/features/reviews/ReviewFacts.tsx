@@ -1,9 +1,9 @@
-import { CUISINE_LABELS, type Review } from '@platazo/contract';
+import { CUISINE_LABELS, joinDetails, type Review } from '@platazo/contract';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { formatDate, joinDetails } from '../../i18n/formatting';
+import { formatDate } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { DietBadges } from '../dish-cards/parts';
 

@@ -1,4 +1,4 @@
-import { formatPrice, PORTION_LABELS, type Review } from '@platazo/contract';
+import { formatPrice, joinDetails, PORTION_LABELS, type Review } from '@platazo/contract';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout';
@@ -7,7 +7,7 @@ import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { VerdictBadge } from '../../components/Verdict';
-import { formatTimeAgo, joinDetails } from '../../i18n/formatting';
+import { formatTimeAgo } from '../../i18n/formatting';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
