@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { LIMITS } from '@platazo/contract';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Adapters, AppContext, PublicSettings } from './context';
@@ -14,6 +13,7 @@ import { buildLoggerOptions, registerRequestLogging, type LogOptions } from './h
 import { registerOffensiveTextFilter } from './http/offensive-text';
 import { registerOpenApi } from './http/openapi';
 import { registerRateLimits, type RateLimits } from './http/rate-limits';
+import { registerSecurityHeaders } from './http/security-headers';
 import { registerConnectionDraining } from './http/shutdown';
 import { createSocketServer } from './http/sockets';
 import { startJobRunner } from './jobs';
@@ -72,13 +72,7 @@ export async function buildServer(
   registerRequestLogging(app);
   registerConnectionDraining(app);
   registerJsonHandling(app);
-  await app.register(helmet, {
-    // Photos and preview images are embedded by other origins.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', publicSettings.publicUrl], upgradeInsecureRequests: null },
-    },
-  });
+  registerSecurityHeaders(app, publicSettings.publicUrl);
   await app.register(cors, {
     origin: options.corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

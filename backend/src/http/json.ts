@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import type { FastifyInstance } from 'fastify';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { ApiError } from '../errors';
 
 function omitEmptyParameters(query: Record<string, unknown>): Record<string, unknown> {
@@ -32,10 +32,13 @@ export function registerJsonHandling(app: FastifyInstance): void {
   });
 
   // Parsing strips unknown keys, so a column cannot leak through a reply that does not declare it.
-  app.setSerializerCompiler<ZodType>(({ schema, method, url }) => (output) => {
-    const result = schema.safeParse(output);
-    if (!result.success)
-      throw new Error(`The reply of ${method} ${url} violates its schema: ${result.error.message}`);
-    return JSON.stringify(result.data);
+  app.setSerializerCompiler<ZodType>(({ schema, method, url }) => {
+    const compiledSchema = z.compile(schema);
+    return (output) => {
+      const result = compiledSchema.safeParse(output);
+      if (!result.success)
+        throw new Error(`The reply of ${method} ${url} violates its schema: ${result.error.message}`);
+      return JSON.stringify(result.data);
+    };
   });
 }
