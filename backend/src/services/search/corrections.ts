@@ -3,7 +3,7 @@ import { countEdits, getMaxEditCount } from '../language/spelling';
 import { stemWord } from '../language/tokens';
 import type { ParsedText } from './interpretations';
 import { isInLexicon, LEXICON_SPELLINGS } from './lexicon-lookup';
-import { buildLetterMask, type KnownWord, type Vocabulary } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 
 const MAX_CORRECTION_COUNT = 3;
 
@@ -29,32 +29,17 @@ function listSuspectWords(vocabulary: Vocabulary, { text, segments }: ParsedText
   });
 }
 
-function hasAtMostBits(mask: number, maxBitCount: number): boolean {
-  return mask === 0 || (maxBitCount > 0 && hasAtMostBits(mask & (mask - 1), maxBitCount - 1));
-}
-
-/** A cheap superset of the words within `maxEditCount` edits: an edit adds at most one letter and drops at most one. */
-function listSimilarWords(vocabulary: Vocabulary, { word, maxEditCount }: SuspectWord): KnownWord[] {
-  const stem = stemWord(word);
-  const stemMask = buildLetterMask(stem);
-  const hasSimilarLetters = ({ letterMask }: KnownWord) =>
-    hasAtMostBits(letterMask & ~stemMask, maxEditCount) &&
-    hasAtMostBits(stemMask & ~letterMask, maxEditCount);
-  const words: KnownWord[] = [];
-  for (let length = stem.length - maxEditCount; length <= stem.length + maxEditCount; length += 1) {
-    words.push(...vocabulary.listWords(length).filter(hasSimilarLetters));
-  }
-  return words;
-}
-
 /** Returns the nearest spellings: lexicon words first, then the words of the most dishes. */
 function listReplacements(vocabulary: Vocabulary, suspect: SuspectWord): string[] {
   const { word, maxEditCount, isInVocabulary } = suspect;
-  const candidates = listSimilarWords(vocabulary, suspect)
-    .map((known) => ({
-      ...known,
-      editCount: Math.min(countEdits(stemWord(word), known.term), countEdits(word, known.spelling)),
-      isLexiconWord: LEXICON_SPELLINGS.has(known.term),
+  const stem = stemWord(word);
+  const candidates = vocabulary
+    .listSimilarWords(stem, maxEditCount)
+    .map(({ term, spelling }) => ({
+      term,
+      spelling,
+      editCount: Math.min(countEdits(stem, term), countEdits(word, spelling)),
+      isLexiconWord: LEXICON_SPELLINGS.has(term),
     }))
     .filter(({ editCount }) => editCount <= maxEditCount)
     .filter(({ term, isLexiconWord }) => isLexiconWord || (!isInVocabulary && vocabulary.hasDishes(term)))

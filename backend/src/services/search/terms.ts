@@ -11,6 +11,9 @@ export type TermQuery = string | { prefix: string } | { all: TermQuery[] } | { a
 export const buildCuisineTerm = (cuisine: Cuisine) => `@${cuisine}`;
 export const buildDietTerm = (dietTag: DietTag) => `+${dietTag}`;
 export const buildConceptTerm = (concept: Concept) => `#${concept.id}`;
+export const buildPrefixTerm = (prefix: string) => `^${prefix}`;
+
+export const isWordTerm = (term: string) => /^[\p{L}\p{N}]/u.test(term);
 
 /** Identifies a whole name, whatever the order of its tokens. */
 export function buildNameTerm(tokens: string[]): string {

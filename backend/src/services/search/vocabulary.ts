@@ -3,7 +3,14 @@ import { LRUCache } from 'lru-cache';
 import { TypedFastBitSet } from 'typedfastbitset';
 import type { Row } from '../../db/tables';
 import { collectSpellings, LEXICON_SPELLINGS } from './lexicon-lookup';
-import { buildCuisineTerm, buildDietTerm, buildNameTerms, type TermQuery } from './terms';
+import {
+  buildCuisineTerm,
+  buildDietTerm,
+  buildNameTerms,
+  buildPrefixTerm,
+  isWordTerm,
+  type TermQuery,
+} from './terms';
 
 /** The searchable text of a dish. Dishes with the same text share one document. */
 type DishDocument = Pick<Row<'dishes'>, 'name' | 'cuisine' | 'diet_tags'>;
@@ -12,15 +19,34 @@ export interface KnownWord {
   /** The stem. */
   term: string;
   spelling: string;
-  letterMask: number;
 }
 
 const ANALYZED_NAME_CACHE_SIZE = 5000;
 const MAX_INDEXED_PREFIX_LENGTH = 3;
+/** A prefix this short has thousands of completions, so it has postings of its own. */
+const MAX_PREFIX_TERM_LENGTH = 2;
 
 /** Sets one bit for each letter of `word`. Letters may share a bit. */
-export function buildLetterMask(word: string): number {
+function buildLetterMask(word: string): number {
   return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 30)), 0);
+}
+
+function hasAtMostBits(mask: number, maxBitCount: number): boolean {
+  let remainingBits = mask;
+  for (let count = 0; count < maxBitCount; count += 1) remainingBits &= remainingBits - 1;
+  return remainingBits === 0;
+}
+
+function listPrefixes(word: string, maxLength: number): string[] {
+  return Array.from({ length: Math.min(word.length, maxLength) }, (_value, index) =>
+    word.slice(0, index + 1),
+  );
+}
+
+function buildIndexedTerms(name: string): string[] {
+  const terms = buildNameTerms(name);
+  const prefixes = terms.filter(isWordTerm).flatMap((word) => listPrefixes(word, MAX_PREFIX_TERM_LENGTH));
+  return [...terms, ...new Set(prefixes.map(buildPrefixTerm))];
 }
 
 function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
@@ -37,9 +63,11 @@ export class Vocabulary {
   readonly #postings = new Map<string, number[]>();
   readonly #stemsByPrefix = new Map<string, string[]>();
   readonly #wordsByLength = new Map<number, KnownWord[]>();
+  /** In the order of `#wordsByLength`, and apart from it so that a scan reads memory in sequence. */
+  readonly #letterMasksByLength = new Map<number, number[]>();
   readonly #termsByName = new LRUCache<string, string[]>({
     max: ANALYZED_NAME_CACHE_SIZE,
-    memoMethod: buildNameTerms,
+    memoMethod: buildIndexedTerms,
   });
 
   constructor() {
@@ -49,16 +77,15 @@ export class Vocabulary {
   /** The first dish's spelling replaces the lexicon's, so that a correction reads as its results do. */
   #addWord(term: string, spelling: string): void {
     const lexiconWord =
-      LEXICON_SPELLINGS.has(term) && this.listWords(term.length).find((word) => word.term === term);
+      LEXICON_SPELLINGS.has(term) && this.#wordsByLength.get(term.length)?.find((word) => word.term === term);
     if (lexiconWord) {
       lexiconWord.spelling = spelling;
       return;
     }
-    const word = { term, spelling, letterMask: buildLetterMask(term) };
-    for (let length = 1; length <= Math.min(term.length, MAX_INDEXED_PREFIX_LENGTH); length += 1) {
-      appendToGroup(this.#stemsByPrefix, term.slice(0, length), term);
-    }
-    appendToGroup(this.#wordsByLength, term.length, word);
+    for (const prefix of listPrefixes(term, MAX_INDEXED_PREFIX_LENGTH))
+      appendToGroup(this.#stemsByPrefix, prefix, term);
+    appendToGroup(this.#wordsByLength, term.length, { term, spelling });
+    appendToGroup(this.#letterMasksByLength, term.length, buildLetterMask(term));
   }
 
   #addDocument(key: string, { name, cuisine, diet_tags }: DishDocument): number {
@@ -111,9 +138,18 @@ export class Vocabulary {
     return stems.filter((stem) => stem.startsWith(prefix));
   }
 
-  /** Returns the words of dish names and of the lexicon whose stem has `length` letters. */
-  listWords(length: number): KnownWord[] {
-    return this.#wordsByLength.get(length) ?? [];
+  /** A cheap superset of the words within `maxEditCount` edits: an edit adds at most one letter and drops at most one. */
+  listSimilarWords(stem: string, maxEditCount: number): KnownWord[] {
+    const stemMask = buildLetterMask(stem);
+    const similarWords: KnownWord[] = [];
+    for (let length = stem.length - maxEditCount; length <= stem.length + maxEditCount; length += 1) {
+      const words = this.#wordsByLength.get(length) ?? [];
+      this.#letterMasksByLength.get(length)?.forEach((mask, index) => {
+        if (hasAtMostBits(mask & ~stemMask, maxEditCount) && hasAtMostBits(stemMask & ~mask, maxEditCount))
+          similarWords.push(...words.slice(index, index + 1));
+      });
+    }
+    return similarWords;
   }
 
   /** Returns the ids of the documents that satisfy `query`. */
@@ -127,7 +163,12 @@ export class Vocabulary {
     if (typeof query === 'string') {
       for (const documentId of this.#postings.get(query) ?? []) documents.add(documentId);
     } else if ('prefix' in query) {
-      this.#addMatches({ any: this.listCompletions(query.prefix) }, documents);
+      const { prefix } = query;
+      const hasOwnPostings = prefix.length <= MAX_PREFIX_TERM_LENGTH;
+      this.#addMatches(
+        hasOwnPostings ? buildPrefixTerm(prefix) : { any: this.listCompletions(prefix) },
+        documents,
+      );
     } else if ('any' in query) {
       for (const operand of query.any) this.#addMatches(operand, documents);
     } else if (query.all.length === 0) {
