@@ -1,11 +1,13 @@
-import { computeDistanceKm, SEARCH_SORTS, VERDICTS, type Dish, type Position } from '@platazo/contract';
+import { SEARCH_SORTS, VERDICTS, type Dish, type Position } from '@platazo/contract';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   broadTextArbitrary,
   dishNameArbitrary,
   listExpectedMatches,
+  rankExpectedMatches,
   searchTextArbitrary,
+  sortBy,
 } from '../support/search-model';
 import { movePosition, publishWithoutUpload, wrapLongitude } from '../support/search';
 import { useTestServer, type TestMember } from '../support/server';
@@ -16,7 +18,7 @@ const server = useTestServer();
 const pickOptional = <Value>(...values: Value[]) =>
   fc.oneof({ weight: 4, arbitrary: fc.constant(undefined) }, fc.constantFrom(...values));
 
-/** Half of the positions are within 2 km, so that single cells hold more dishes than a sample takes. */
+/** Half of the positions are within 2 km, so that a small radius has more matches than a page holds. */
 const buildPositionArbitrary = (center: Position) =>
   fc
     .noBias(fc.tuple(fc.oneof(fc.nat(2000), fc.nat(30_000)), fc.nat(359)))
@@ -55,10 +57,6 @@ async function readPages(path: string, query: object): Promise<any[]> {
     cursor = page.nextCursor;
   }
   return items;
-}
-
-function sortBy<Item extends Dish>(items: Item[], getSortValue: (item: Item) => number): Item[] {
-  return items.toSorted((a, b) => getSortValue(a) - getSortValue(b) || (a.id < b.id ? -1 : 1));
 }
 
 describe.each([
@@ -129,20 +127,10 @@ describe.each([
       queryArbitrary,
       async (change, position, filters, query) => {
         await applyChange(change);
-        const matches = listExpectedMatches([...dishesById.values()], filters)
-          .map((dish) => ({ ...dish, distanceKm: computeDistanceKm(position, dish.place) }))
-          .filter((dish) => dish.distanceKm <= query.radius);
-        const expected = sortBy(matches, (dish) => {
-          const rank = dish.score * (1 - dish.distanceKm / (2 * query.radius)) + dish.boost;
-          return {
-            best: -rank,
-            nearest: dish.distanceKm,
-            cheapest: Number(dish.medianPrice),
-            most_reviewed: -dish.reviewCount,
-          }[query.sort];
-        }).slice(0, 3 * query.limit);
+        const search = { ...position, ...filters, ...query };
+        const expected = rankExpectedMatches([...dishesById.values()], search).slice(0, 3 * query.limit);
 
-        const items = await readPages('/dishes/search', { ...position, ...filters, ...query });
+        const items = await readPages('/dishes/search', search);
 
         const summarize = ({ id, name, matchType }: any) => ({ id, name, matchType });
         expect(items.map(summarize)).toEqual(expected.map(summarize));

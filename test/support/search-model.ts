@@ -1,5 +1,5 @@
-/** The matching rules over a small set of words, written without the product's tokenizer, lexicon or index. */
-import { VERDICTS, type Dish } from '@platazo/contract';
+/** The matching and ranking rules over a small set of words, written without the product's tokenizer, lexicon or index. */
+import { computeDistanceKm, VERDICTS, type Dish } from '@platazo/contract';
 import fc from 'fast-check';
 
 const BOOSTS = { whole_name: 0.5, all_words: 0.3, lexicon: 0.2, cuisine: 0.1, corrected: 0.05 };
@@ -21,7 +21,7 @@ const TRANSLATIONS: Record<string, string> = { pulpo: 'octopus', limon: 'lemon',
 const CUISINE_WORDS: Record<string, string> = { italiana: 'italian', japanese: 'japanese' };
 const DIET_WORDS: Record<string, string> = { vegan: 'vegan', 'sin-gluten': 'gluten_free' };
 const CORRECTIONS: Record<string, string> = { otcopus: 'octopus', zarvk: 'zarvek' };
-const PREFIXES = ['p', 'pis', 'l', 'zar'];
+const PREFIXES = ['p', 'pi', 'pis', 'l', 'zar'];
 
 export const dishNameArbitrary = fc
   .shuffledSubarray(NAME_WORDS, { minLength: 1, maxLength: 3 })
@@ -91,5 +91,25 @@ export function listExpectedMatches(dishes: Dish[], filters: Record<string, any>
     const matchType = findMatchType(dish, filters.q);
     if (matchType === undefined || !passesFilters(dish, filters)) return [];
     return [{ ...dish, matchType, boost: matchType ? BOOSTS[matchType] : 0 }];
+  });
+}
+
+export function sortBy<Item extends Dish>(items: Item[], getSortValue: (item: Item) => number): Item[] {
+  return items.toSorted((a, b) => getSortValue(a) - getSortValue(b) || (a.id < b.id ? -1 : 1));
+}
+
+/** Returns every match inside the radius, in the order of `search.sort`. */
+export function rankExpectedMatches(dishes: Dish[], search: any) {
+  const matches = listExpectedMatches(dishes, search)
+    .map((dish) => ({ ...dish, distanceKm: computeDistanceKm(search, dish.place) }))
+    .filter((dish) => dish.distanceKm <= search.radius);
+  return sortBy(matches, (dish) => {
+    const sortValues: Record<string, number> = {
+      best: -(dish.score * (1 - dish.distanceKm / (2 * search.radius)) + dish.boost),
+      nearest: dish.distanceKm,
+      cheapest: Number(dish.medianPrice),
+      most_reviewed: -dish.reviewCount,
+    };
+    return sortValues[search.sort];
   });
 }

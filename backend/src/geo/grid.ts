@@ -34,22 +34,26 @@ export function computeViewportBounds({ south, north, west, east }: Viewport): B
   return { south, north, west, east: west > east ? east + 360 : east };
 }
 
+/** `west` and `east` must lie within ±180. */
+export function overlapsLongitudes(bounds: Bounds, west: number, east: number): boolean {
+  return (
+    (east >= bounds.west && west <= bounds.east) || west + 360 <= bounds.east || east - 360 >= bounds.west
+  );
+}
+
 /** Returns a lower bound of the distance to any point of `cell`, which must not cross the antimeridian. */
 export function computeMinDistanceKm(center: Position, cell: Bounds): number {
-  const isWithinColumn = center.lng >= cell.west && center.lng <= cell.east;
-  const distances = (isWithinColumn ? [center.lng] : [cell.west, cell.east]).map((lng) => {
-    const centerLat = convertToRadians(center.lat);
-    // The point of a meridian nearest to the center lies poleward of the center's latitude.
-    const nearestLat = Math.atan2(
-      Math.sin(centerLat),
-      Math.cos(centerLat) * Math.cos(convertToRadians(lng - center.lng)),
-    );
-    return computeDistanceKm(center, {
-      lat: clamp(convertToDegrees(nearestLat), cell.south, cell.north),
-      lng,
-    });
-  });
-  return Math.max(0, Math.min(...distances) - DISTANCE_TOLERANCE_KM);
+  // The nearest longitude, whichever way around the globe is shorter.
+  const turnCount = Math.round((center.lng - (cell.west + cell.east) / 2) / 360);
+  const lng = clamp(center.lng - 360 * turnCount, cell.west, cell.east);
+  const centerLat = convertToRadians(center.lat);
+  // The point of a meridian nearest to the center lies poleward of the center's latitude.
+  const nearestLat = Math.atan2(
+    Math.sin(centerLat),
+    Math.cos(centerLat) * Math.cos(convertToRadians(lng - center.lng)),
+  );
+  const lat = clamp(convertToDegrees(nearestLat), cell.south, cell.north);
+  return Math.max(0, computeDistanceKm(center, { lat, lng }) - DISTANCE_TOLERANCE_KM);
 }
 
 export function computeCircleBounds(center: Position, radiusKm: number): Bounds {
@@ -119,7 +123,7 @@ export function createGrid(cellSizeDegrees: number) {
       .sort((a, b) => a.minDistanceKm - b.minDistanceKm);
   }
 
-  return { getCellId, getCellBand, listCellsInCircle };
+  return { getRow, getCellId, getCellBand, listCellsInCircle };
 }
 
 /** Cells of about 5.6 km. Their ids are stored in the database, so changing the size needs a migration. */

@@ -1,3 +1,5 @@
+import type { TypedFastBitSet } from 'typedfastbitset';
+
 /** Typed arrays take a fifth of the memory of objects, and the garbage collector does not trace them. */
 export type Column = Float64Array | Int32Array;
 
@@ -14,7 +16,7 @@ const convertToHexId = (uuid: string) => uuid.replaceAll('-', '');
 
 export function readId({ ids }: ColumnTable<string>, row: number): string {
   const hexId = ids.toString('hex', row * UUID_BYTES, (row + 1) * UUID_BYTES);
-  return hexId.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return `${hexId.slice(0, 8)}-${hexId.slice(8, 12)}-${hexId.slice(12, 16)}-${hexId.slice(16, 20)}-${hexId.slice(20)}`;
 }
 
 export function createTable<Name extends string>(
@@ -34,6 +36,18 @@ export function findRow({ ids }: ColumnTable<string>, uuid: string): number {
   // A match that straddles two ids does not count.
   while (offset > 0 && offset % UUID_BYTES !== 0) offset = ids.indexOf(bytes, offset + 1);
   return offset < 0 ? -1 : offset / UUID_BYTES;
+}
+
+/** Returns the first row from `startRow` on whose value is in `values`, or `endRow`. Searches spend most time here. */
+export function findRowInSet(
+  column: Column,
+  values: TypedFastBitSet,
+  startRow: number,
+  endRow: number,
+): number {
+  let row = startRow;
+  while (row < endRow && !values.has(column[row] ?? 0)) row += 1;
+  return row;
 }
 
 function spliceArray<Values extends Column | Buffer>(

@@ -14,8 +14,8 @@ import {
   type PlaceGroup,
 } from './marker-layout';
 import { buildDishMatcher, type DishMatcher } from './matcher';
-import { listMatchesByScore } from './place-matches';
-import { buildViewportRegion, forEachPlace, listRegionCells } from './regions';
+import { forEachMatchingPlace, listMatchesByScore } from './place-matches';
+import { buildViewportRegion, listRegionBlocks } from './regions';
 
 /** More than fit on a screen. */
 const MAX_PIN_COUNT = 150;
@@ -27,21 +27,20 @@ interface MapMarkers {
 
 /** Groups the places that have a match by map tile. Beyond MAX_TILE_ZOOM each place is a group of its own. */
 function groupMatchingPlaces(matcher: DishMatcher, zoom: number): PlaceGroup[] {
-  const { index, region, findNextMatch } = matcher;
+  const { index, region } = matcher;
   const tileCount = 2 ** zoom;
   // Keys count from the viewport's first row of tiles, which keeps them small integers.
   const firstTileY = Math.floor(projectPosition({ lat: region.bounds.north, lng: 0 }).y * tileCount);
   const groups = new Map<number, PlaceGroup>();
-  for (const { cell } of matcher.interpretations.length > 0 ? listRegionCells(index, region) : []) {
-    const { columns } = cell.places;
-    forEachPlace(cell, region.bounds, (placeRow, dishStart, dishEnd) => {
-      if (findNextMatch(cell.dishes, dishStart, dishEnd) === dishEnd) return;
+  for (const { block } of matcher.interpretations.length > 0 ? listRegionBlocks(index, region) : []) {
+    const { columns } = block.places;
+    forEachMatchingPlace(matcher, block, (placeRow, firstMatchRow, dishEnd) => {
       const tileX = Math.floor((columns.x[placeRow] ?? 0) * tileCount);
       const tileY = Math.floor((columns.y[placeRow] ?? 0) * tileCount);
       const key = zoom > MAX_TILE_ZOOM ? groups.size : (tileY - firstTileY) * (tileCount + 1) + tileX;
       let group = groups.get(key);
       if (!group) {
-        const findDishId = () => listMatchesByScore(matcher, cell.dishes, dishStart, dishEnd)[0];
+        const findDishId = () => listMatchesByScore(matcher, block.dishes, firstMatchRow, dishEnd)[0];
         group = { id: `${zoom}/${tileX}/${tileY}`, placeCount: 0, lat: 0, lng: 0, findDishId };
         groups.set(key, group);
       }

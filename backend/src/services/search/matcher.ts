@@ -9,8 +9,8 @@ import {
   type FilterName,
 } from '@platazo/contract';
 import type { AppContext } from '../../context';
-import type { DishTable } from './cell';
-import { createIdFilter } from './columns';
+import type { DishTable } from './block';
+import { createIdFilter, findRowInSet } from './columns';
 import { listCorrectedTexts } from './corrections';
 import { loadFollowedDishIds } from './followed-filter';
 import {
@@ -81,17 +81,20 @@ export async function buildDishMatcher(
   const maxPriceCents = convertToCents(filters.maxPrice ?? LIMITS.maxPrice);
 
   function findNextMatch({ ids, columns }: DishTable, startRow: number, endRow: number): number {
-    for (let row = startRow; row < endRow; row += 1) {
-      if (!matchingDocuments.has(columns.documentId[row] ?? 0)) continue;
+    for (let row = startRow; ; row += 1) {
+      row = findRowInSet(columns.documentId, matchingDocuments, row, endRow);
+      if (row === endRow) return endRow;
       if ((columns.verdictPoints[row] ?? 0) < minVerdictPoints) continue;
       if ((columns.priceCents[row] ?? 0) > maxPriceCents) continue;
       if (!isFollowed || isFollowed(ids, row)) return row;
     }
-    return endRow;
   }
 
   function getInterpretation({ columns }: DishTable, row: number): Interpretation | undefined {
-    return textMatches.find(({ documents }) => documents.has(columns.documentId[row] ?? 0))?.interpretation;
+    for (const { interpretation, documents } of textMatches) {
+      if (documents.has(columns.documentId[row] ?? 0)) return interpretation;
+    }
+    return undefined;
   }
 
   const interpretations = textMatches

@@ -2,33 +2,25 @@ import { CUISINES, type Circle, type Cuisine, type Dish } from '@platazo/contrac
 import type { AppContext } from '../../context';
 import { loadDishes } from '../../db/dishes';
 import { readId } from './columns';
-import {
-  buildCircleRegion,
-  computePlaceDistanceKm,
-  forEachPlace,
-  listRegionCells,
-  type Region,
-} from './regions';
-import type { SearchIndex } from './search-index';
+import { buildDishMatcher, NO_FILTERS, type DishMatcher } from './matcher';
+import { forEachMatchingPlace } from './place-matches';
+import { buildCircleRegion, computePlaceDistanceKm, listRegionBlocks } from './regions';
 
 const LISTED_CUISINES = CUISINES.filter((cuisine) => cuisine !== 'other');
 
-/** Returns the best dish of each cuisine, reading cells nearest first until every cuisine has one. */
-function findBestDishes(
-  index: SearchIndex,
-  region: Region,
-  excludedIds: string[],
-): Map<Cuisine, { id: string }> {
+/** Returns the best dish of each cuisine, reading blocks nearest first until every cuisine has one. */
+function findBestDishes(matcher: DishMatcher, excludedIds: string[]): Map<Cuisine, { id: string }> {
+  const { index, region } = matcher;
   const bestDishes = new Map<Cuisine, { id: string; score: number }>();
-  for (const { cell } of listRegionCells(index, region)) {
-    const { columns } = cell.dishes;
-    forEachPlace(cell, region.bounds, (placeRow, dishStart, dishEnd) => {
+  for (const { block } of listRegionBlocks(index, region)) {
+    const { columns } = block.dishes;
+    forEachMatchingPlace(matcher, block, (placeRow, dishStart, dishEnd) => {
       for (let row = dishStart; row < dishEnd; row += 1) {
         const cuisine = index.vocabulary.getCuisine(columns.documentId[row] ?? 0);
         const score = columns.score[row] ?? 0;
         if (score <= (bestDishes.get(cuisine)?.score ?? 0)) continue;
-        if (computePlaceDistanceKm(region, cell, placeRow) > region.radiusKm) return;
-        const id = readId(cell.dishes, row);
+        if (computePlaceDistanceKm(region, block, placeRow) > region.radiusKm) return;
+        const id = readId(block.dishes, row);
         if (!excludedIds.includes(id)) bestDishes.set(cuisine, { id, score });
       }
     });
@@ -41,7 +33,10 @@ function findBestDishes(
 export async function listNearbyCuisines(context: AppContext, viewerId: string | null, circle: Circle) {
   const region = buildCircleRegion(circle, circle.radius);
   async function loadBestDishes(excludedIds: string[]): Promise<Dish[]> {
-    const bestDishes = findBestDishes(await context.getSearchIndex(), region, excludedIds);
+    const bestDishes = findBestDishes(
+      await buildDishMatcher(context, viewerId, NO_FILTERS, region),
+      excludedIds,
+    );
     return loadDishes(
       context,
       viewerId,

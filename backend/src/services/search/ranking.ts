@@ -1,11 +1,12 @@
 import type { MatchType, SearchSort } from '@platazo/contract';
 import { z } from 'zod';
 import { decodeCursor } from '../../db/paging';
-import type { SortColumns } from './cell';
+import { BEST_POSSIBLE_VALUES, type SortColumns } from './block';
 import { readId } from './columns';
 import type { Interpretation } from './interpretations';
 import type { DishMatcher } from './matcher';
-import { computePlaceDistanceKm, forEachPlace, listRegionCells } from './regions';
+import { forEachMatchingPlace } from './place-matches';
+import { computePlaceDistanceKm, listRegionBlocks } from './regions';
 
 const TEXT_BOOSTS: Record<MatchType, number> = {
   whole_name: 0.5,
@@ -40,31 +41,35 @@ function precedes(key: SortKey, otherKey: SortKey): boolean {
   return key.sortValue === otherKey.sortValue ? key.id < otherKey.id : key.sortValue < otherKey.sortValue;
 }
 
+/** Never decreases with distance, nor increases with boost, so optimistic arguments give a lower bound. */
+type SortFunction = (
+  columns: SortColumns,
+  row: number,
+  distanceKm: number,
+  radiusKm: number,
+  boost: number,
+) => number;
+
+const SORT_FUNCTIONS: Record<RankingRequest['sort'], SortFunction> = {
+  best: ({ score }, row, distanceKm, radiusKm, boost) =>
+    -((score[row] ?? 0) * (1 - distanceKm / (2 * radiusKm)) + boost),
+  score: ({ score }, row) => -(score[row] ?? 0),
+  nearest: (_columns, _row, distanceKm) => distanceKm,
+  cheapest: ({ priceCents }, row) => priceCents[row] ?? 0,
+  most_reviewed: ({ reviewCount }, row) => -(reviewCount[row] ?? 0),
+};
+
 /** Returns exactly the first `limit` matches after the cursor. */
 export function rankDishes(matcher: DishMatcher, { sort, limit, cursor }: RankingRequest): RankedDish[] {
   const { index, region, interpretations, findNextMatch } = matcher;
+  const { radiusKm } = region;
   const after = cursor ? decodeCursor(cursor, sortKeySchema) : { sortValue: -Infinity, id: '' };
   if (interpretations.length === 0) return [];
   const maxBoost = getTextBoost(interpretations[0]);
+  const computeSortValue = SORT_FUNCTIONS[sort];
   const results: RankedDish[] = [];
   /** No dish with a larger sort value can enter the results. */
   let threshold = Infinity;
-
-  /** It never decreases with distance, nor increases with boost, so optimistic arguments give a lower bound. */
-  function computeSortValue(columns: SortColumns, row: number, distanceKm: number, boost: number): number {
-    switch (sort) {
-      case 'best':
-        return -((columns.score[row] ?? 0) * (1 - distanceKm / (2 * region.radiusKm)) + boost);
-      case 'score':
-        return -(columns.score[row] ?? 0);
-      case 'nearest':
-        return distanceKm;
-      case 'cheapest':
-        return columns.priceCents[row] ?? 0;
-      case 'most_reviewed':
-        return -(columns.reviewCount[row] ?? 0);
-    }
-  }
 
   function insertResult(dish: RankedDish): void {
     if (!precedes(after, dish)) return;
@@ -73,22 +78,22 @@ export function rankDishes(matcher: DishMatcher, { sort, limit, cursor }: Rankin
     threshold = results[limit - 1]?.sortValue ?? Infinity;
   }
 
-  for (const { cell, minDistanceKm } of listRegionCells(index, region)) {
-    const { places, dishes } = cell;
-    forEachPlace(cell, region.bounds, (placeRow, dishStart, dishEnd) => {
-      if (computeSortValue(places.columns, placeRow, minDistanceKm, maxBoost) > threshold) return;
-      const firstMatch = findNextMatch(dishes, dishStart, dishEnd);
-      if (firstMatch === dishEnd) return;
-      const distanceKm = computePlaceDistanceKm(region, cell, placeRow);
-      if (
-        distanceKm > region.radiusKm ||
-        computeSortValue(places.columns, placeRow, distanceKm, maxBoost) > threshold
-      )
-        return;
+  function canEnterResults(columns: SortColumns, row: number, distanceKm: number, boost: number): boolean {
+    return computeSortValue(columns, row, distanceKm, radiusKm, boost) <= threshold;
+  }
 
-      for (let row = firstMatch; row < dishEnd; row = findNextMatch(dishes, row + 1, dishEnd)) {
+  for (const { block, minDistanceKm } of listRegionBlocks(index, region)) {
+    if (!canEnterResults(BEST_POSSIBLE_VALUES, 0, minDistanceKm, maxBoost)) break;
+    const { places, dishes } = block;
+    forEachMatchingPlace(matcher, block, (placeRow, firstMatchRow, dishEnd) => {
+      if (!canEnterResults(places.columns, placeRow, minDistanceKm, maxBoost)) return;
+      for (let row = firstMatchRow; row < dishEnd; row = findNextMatch(dishes, row + 1, dishEnd)) {
         const interpretation = matcher.getInterpretation(dishes, row);
-        const sortValue = computeSortValue(dishes.columns, row, distanceKm, getTextBoost(interpretation));
+        const boost = getTextBoost(interpretation);
+        if (!canEnterResults(dishes.columns, row, minDistanceKm, boost)) continue;
+        const distanceKm = computePlaceDistanceKm(region, block, placeRow);
+        if (distanceKm > radiusKm) return;
+        const sortValue = computeSortValue(dishes.columns, row, distanceKm, radiusKm, boost);
         if (sortValue > threshold || sortValue < after.sortValue) continue;
         insertResult({ sortValue, id: readId(dishes, row), interpretation });
       }

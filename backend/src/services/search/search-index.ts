@@ -4,14 +4,14 @@ import pLimit from 'p-limit';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { hideParameter } from '../../db/parameters';
 import type { Row } from '../../db/tables';
-import { createCell, replacePlace, type Cell, type IndexedPlace } from './cell';
+import { replacePlace, type IndexedPlace } from './block';
+import { BlockGrid } from './block-grid';
 import { Vocabulary } from './vocabulary';
 
 /** This server's copy of every dish that has a visible review. See docs/search.md. */
 export interface SearchIndex {
   vocabulary: Vocabulary;
-  /** By the cell's id in BASE_GRID. */
-  cells: Map<number, Cell>;
+  grid: BlockGrid;
 }
 
 type DishTuple = [
@@ -25,7 +25,7 @@ type DishTuple = [
   verdict: Verdict,
 ];
 
-interface PlaceRow extends Pick<Row<'places'>, 'id' | 'cell' | 'lat' | 'lng'> {
+interface PlaceRow extends Pick<Row<'places'>, 'id' | 'lat' | 'lng'> {
   dishes: DishTuple[];
 }
 
@@ -35,7 +35,7 @@ function loadPlaceRows(connection: Connection, condition: RawBuilder<unknown>): 
   return queryPrepared(
     connection,
     sql<PlaceRow>`
-    select id, cell, lat, lng, to_json(array(
+    select id, lat, lng, to_json(array(
       select json_build_array(id, name, cuisine, diet_tags, score, median_price_cents, review_count, median_verdict)
       from dishes where place_id = places.id and review_count > 0
     )) as dishes
@@ -54,7 +54,7 @@ function indexPlace(vocabulary: Vocabulary, place: PlaceRow): IndexedPlace {
 }
 
 async function loadIndex(connection: Connection): Promise<SearchIndex> {
-  const index: SearchIndex = { vocabulary: new Vocabulary(), cells: new Map() };
+  const index: SearchIndex = { vocabulary: new Vocabulary(), grid: new BlockGrid() };
   const cells = await connection.db
     .selectFrom('places')
     .select('cell')
@@ -63,21 +63,21 @@ async function loadIndex(connection: Connection): Promise<SearchIndex> {
     .execute();
   await pLimit(LOADING_CONCURRENCY).map(cells, async ({ cell }) => {
     const rows = await loadPlaceRows(connection, sql`cell = ${cell} and dish_count > 0`);
-    index.cells.set(cell, createCell(rows.map((row) => indexPlace(index.vocabulary, row))));
+    index.grid.addCell(rows.map((row) => indexPlace(index.vocabulary, row)));
   });
   return index;
 }
 
 async function reloadPlaces(
   connection: Connection,
-  { vocabulary, cells }: SearchIndex,
+  { vocabulary, grid }: SearchIndex,
   placeIds: string[],
 ): Promise<void> {
   for (const row of await loadPlaceRows(connection, sql`id = any(${hideParameter(placeIds, 'uuid[]')})`)) {
-    const cell = cells.get(row.cell) ?? createCell([]);
-    cells.set(row.cell, cell);
-    for (const documentId of replacePlace(cell, indexPlace(vocabulary, row)))
-      vocabulary.removeDish(documentId);
+    const place = indexPlace(vocabulary, row);
+    const block = grid.findBlock(place);
+    if (block) replacePlace(block, place).forEach((documentId) => vocabulary.removeDish(documentId));
+    else grid.addCell([place]);
   }
 }
 

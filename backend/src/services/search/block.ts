@@ -1,4 +1,4 @@
-import type { Position } from '@platazo/contract';
+import { VERDICT_POINTS, type Position } from '@platazo/contract';
 import type { Bounds } from '../../geo/grid';
 import { projectPosition } from '../../geo/mercator';
 import { createTable, findRow, spliceTable, type ColumnTable } from './columns';
@@ -15,6 +15,9 @@ const PLACE_COLUMNS = {
   y: Float64Array,
 };
 
+/** Smaller blocks let a search skip more dishes, but each costs it a distance calculation. */
+export const MAX_BLOCK_PLACE_COUNT = 256;
+
 export type SortColumns = ColumnTable<keyof typeof SORT_COLUMNS>['columns'];
 export type DishTable = ColumnTable<keyof typeof DISH_COLUMNS>;
 
@@ -23,13 +26,20 @@ export interface IndexedPlace extends Position {
   dishes: ({ id: string } & Record<keyof typeof DISH_COLUMNS, number>)[];
 }
 
-/** The places of one grid cell that have dishes. The dishes of each place are consecutive rows, in the places' order. */
-export interface Cell {
+/** Neighboring places that have dishes. The dishes of each place are consecutive rows, in the places' order. */
+export interface Block {
   /** Contains every place. */
   bounds: Bounds;
   places: ColumnTable<keyof typeof PLACE_COLUMNS>;
   dishes: DishTable;
 }
+
+/** One row that no dish can surpass. */
+export const BEST_POSSIBLE_VALUES: SortColumns = {
+  score: Float64Array.of(VERDICT_POINTS.perfect),
+  priceCents: Int32Array.of(0),
+  reviewCount: Int32Array.of(2 ** 31 - 1),
+};
 
 const EMPTY_BOUNDS: Bounds = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
 
@@ -55,7 +65,7 @@ function buildPlaceRow({ id, lat, lng, dishes }: IndexedPlace) {
   };
 }
 
-export function createCell(places: IndexedPlace[]): Cell {
+function createBlock(places: IndexedPlace[]): Block {
   return {
     bounds: places.reduce(extendBounds, EMPTY_BOUNDS),
     places: createTable(PLACE_COLUMNS, places.filter((place) => place.dishes.length > 0).map(buildPlaceRow)),
@@ -66,8 +76,18 @@ export function createCell(places: IndexedPlace[]): Cell {
   };
 }
 
-/** Returns the row ranges of a place and of its dishes. Both are empty when the cell does not have the place. */
-export function findPlaceRows({ places }: Cell, placeId: string) {
+/** Halves `places` along the longer side of their bounds until each part fits in a block. */
+export function createBlocks(places: IndexedPlace[]): Block[] {
+  if (places.length <= MAX_BLOCK_PLACE_COUNT) return [createBlock(places)];
+  const { south, north, west, east } = places.reduce(extendBounds, EMPTY_BOUNDS);
+  const axis = north - south > east - west ? 'lat' : 'lng';
+  const sortedPlaces = places.toSorted((a, b) => a[axis] - b[axis]);
+  const middle = Math.floor(places.length / 2);
+  return [sortedPlaces.slice(0, middle), sortedPlaces.slice(middle)].flatMap(createBlocks);
+}
+
+/** Returns the row ranges of a place and of its dishes. Both are empty when the block does not have the place. */
+export function findPlaceRows({ places }: Block, placeId: string) {
   const placeRow = findRow(places, placeId);
   const [placeStart, placeEnd] = placeRow < 0 ? [0, 0] : [placeRow, placeRow + 1];
   function countDishesBefore(endRow: number): number {
@@ -84,12 +104,12 @@ export function findPlaceRows({ places }: Cell, placeId: string) {
 }
 
 /** Adds, updates or, if it has no dishes, removes a place. Returns the document ids of the dishes that it had. */
-export function replacePlace(cell: Cell, place: IndexedPlace): number[] {
-  const { placeStart, placeEnd, dishStart, dishEnd } = findPlaceRows(cell, place.id);
-  const removedDocumentIds = [...cell.dishes.columns.documentId.subarray(dishStart, dishEnd)];
-  const inserted = createCell([place]);
-  spliceTable(cell.places, placeStart, placeEnd, inserted.places);
-  spliceTable(cell.dishes, dishStart, dishEnd, inserted.dishes);
-  cell.bounds = extendBounds(cell.bounds, place);
+export function replacePlace(block: Block, place: IndexedPlace): number[] {
+  const { placeStart, placeEnd, dishStart, dishEnd } = findPlaceRows(block, place.id);
+  const removedDocumentIds = [...block.dishes.columns.documentId.subarray(dishStart, dishEnd)];
+  const inserted = createBlock([place]);
+  spliceTable(block.places, placeStart, placeEnd, inserted.places);
+  spliceTable(block.dishes, dishStart, dishEnd, inserted.dishes);
+  block.bounds = extendBounds(block.bounds, place);
   return removedDocumentIds;
 }
