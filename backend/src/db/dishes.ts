@@ -8,7 +8,7 @@ import type { Row } from './tables';
 import {
   buildPhotoUrl,
   buildUserSummary,
-  isFollowedBy,
+  isAuthorFollowed,
   isNotBlocked,
   selectUserSummary,
   type UserSummaryRow,
@@ -22,17 +22,6 @@ interface DishCardRow extends Omit<
   cover_media_id: string | null;
   cover_thumbhash: string | null;
   followed_verdicts: (UserSummaryRow & { verdict: Verdict; total_count: number })[] | null;
-}
-
-/** Up to this many followees, hashing them once is cheaper than a lookup for each review of a page of dishes. */
-const MAX_HASHED_FOLLOWEE_COUNT = 1000;
-
-function isAuthorFollowed(viewerId: string) {
-  const viewer = hideParameter(viewerId, 'uuid');
-  return sql<boolean>`case
-    when (select following_count from user_stats where user_id = ${viewer}) <= ${sql.lit(MAX_HASHED_FOLLOWEE_COUNT)}
-    then reviews.author_id in (select followee_id from follows where follower_id = ${viewer})
-    else ${isFollowedBy(viewerId, 'reviews.author_id')} end`;
 }
 
 function selectFollowedVerdicts(viewerId: string | null) {

@@ -38,6 +38,18 @@ export function isFollowedBy(viewerId: string | null, userIdColumn: string) {
   );
 }
 
+/** Up to this many followees, hashing them once is cheaper than a lookup for each review. */
+const MAX_HASHED_FOLLOWEE_COUNT = 1000;
+
+/** True when the viewer follows the author of the row of `reviews`. For statements that test many reviews. */
+export function isAuthorFollowed(viewerId: string | null) {
+  const viewer = hideParameter(viewerId, 'uuid');
+  return sql<boolean>`case
+    when (select following_count from user_stats where user_id = ${viewer}) <= ${sql.lit(MAX_HASHED_FOLLOWEE_COUNT)}
+    then reviews.author_id in (select followee_id from follows where follower_id = ${viewer})
+    else ${isFollowedBy(viewerId, 'reviews.author_id')} end`;
+}
+
 export interface UserSummaryRow {
   user_id: string;
   handle: string;

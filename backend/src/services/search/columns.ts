@@ -11,12 +11,23 @@ export interface ColumnTable<Name extends string> {
 }
 
 const UUID_BYTES = 16;
+const ID_BUCKET_COUNT = 2 ** 16;
 
 const convertToHexId = (uuid: string) => uuid.replaceAll('-', '');
 
 export function readId({ ids }: ColumnTable<string>, row: number): string {
   const hexId = ids.toString('hex', row * UUID_BYTES, (row + 1) * UUID_BYTES);
-  return `${hexId.slice(0, 8)}-${hexId.slice(8, 12)}-${hexId.slice(12, 16)}-${hexId.slice(16, 20)}-${hexId.slice(20)}`;
+  return hexId.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
+/** Orders two rows as their ids sort. */
+export function compareIds(ids: Buffer, row: number, otherIds: Buffer, otherRow: number): number {
+  for (let offset = 0; offset < UUID_BYTES; offset += 1) {
+    const difference =
+      (ids[row * UUID_BYTES + offset] ?? 0) - (otherIds[otherRow * UUID_BYTES + offset] ?? 0);
+    if (difference !== 0) return difference;
+  }
+  return 0;
 }
 
 export function createTable<Name extends string>(
@@ -93,26 +104,20 @@ export function spliceTable<Name extends string>(
 /** Returns a test of whether a row's id is among `packedIds`. It allocates nothing per row, as a Set of strings would. */
 export function createIdFilter(packedIds: Buffer): (ids: Buffer, row: number) => boolean {
   const idCount = packedIds.length / UUID_BYTES;
-  // A hash table with chaining, keyed by the leading bytes of an id.
-  const firstEntries = new Int32Array(4 * idCount + 1).fill(-1);
+  // A hash table with chaining, keyed by the first two bytes of an id.
+  const firstEntries = new Int32Array(ID_BUCKET_COUNT).fill(-1);
   const nextEntries = new Int32Array(idCount);
-  const getBucket = (ids: Buffer, row: number) => ids.readUInt32LE(row * UUID_BYTES) % firstEntries.length;
+  const getBucket = (ids: Buffer, row: number) =>
+    (ids[row * UUID_BYTES] ?? 0) | ((ids[row * UUID_BYTES + 1] ?? 0) << 8);
   for (let entry = 0; entry < idCount; entry += 1) {
     const bucket = getBucket(packedIds, entry);
     nextEntries[entry] = firstEntries[bucket] ?? -1;
     firstEntries[bucket] = entry;
   }
 
-  function equalsEntry(ids: Buffer, row: number, entry: number): boolean {
-    for (let offset = 0; offset < UUID_BYTES; offset += 1) {
-      if (ids[row * UUID_BYTES + offset] !== packedIds[entry * UUID_BYTES + offset]) return false;
-    }
-    return true;
-  }
-
   return function hasId(ids, row) {
     let entry = firstEntries[getBucket(ids, row)] ?? -1;
-    while (entry >= 0 && !equalsEntry(ids, row, entry)) entry = nextEntries[entry] ?? -1;
+    while (entry >= 0 && compareIds(ids, row, packedIds, entry) !== 0) entry = nextEntries[entry] ?? -1;
     return entry >= 0;
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { queryPrepared, type Connection } from '../../db/connection';
 import { hideParameter } from '../../db/parameters';
-import { isFollowedBy } from '../../db/users';
+import { existsPerRow, isAuthorFollowed } from '../../db/users';
 import { BASE_GRID } from '../../geo/grid';
 import type { Region } from './regions';
 
@@ -23,20 +23,22 @@ export async function loadFollowedDishIds(
   return row?.ids ?? Buffer.alloc(0);
 }
 
+/** Returns the first `limit` candidates that a followee of the viewer has reviewed, and checks no later one. */
 export async function keepFollowedDishes<Candidate extends { id: string }>(
   connection: Connection,
   viewerId: string | null,
   candidates: Candidate[],
+  limit: number,
 ): Promise<Candidate[]> {
   const candidateIds = candidates.map(({ id }) => id);
   const rows = await queryPrepared(
     connection,
-    sql<{ dish_id: string }>`
-    select dish_id from reviews
-    where dish_id = any(${hideParameter(candidateIds, 'uuid[]')}) and is_visible
-      and ${isFollowedBy(viewerId, 'reviews.author_id')}`,
+    sql<{ id: string }>`
+    select id from unnest(${hideParameter(candidateIds, 'uuid[]')}) with ordinality as candidate (id, position)
+    where ${existsPerRow(sql`select from reviews where dish_id = candidate.id and is_visible and ${isAuthorFollowed(viewerId)}`)}
+    order by position limit ${hideParameter(limit, 'integer')}`,
   );
-  const followedIds = new Set(rows.map((row) => row.dish_id));
+  const followedIds = new Set(rows.map((row) => row.id));
   return candidates.filter(({ id }) => followedIds.has(id));
 }
 

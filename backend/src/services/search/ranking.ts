@@ -7,6 +7,7 @@ import type { Interpretation } from './interpretations';
 import type { DishMatcher } from './matcher';
 import { forEachMatchingPlace } from './place-matches';
 import { computePlaceDistanceKm, listRegionBlocks } from './regions';
+import { TopRows } from './top-rows';
 
 const TEXT_BOOSTS: Record<MatchType, number> = {
   whole_name: 0.5,
@@ -37,10 +38,6 @@ export function getTextBoost(interpretation: Interpretation | undefined): number
 
 export const getSortKey = ({ sortValue, id }: RankedDish): SortKey => ({ sortValue, id });
 
-function precedes(key: SortKey, otherKey: SortKey): boolean {
-  return key.sortValue === otherKey.sortValue ? key.id < otherKey.id : key.sortValue < otherKey.sortValue;
-}
-
 /** Never decreases with distance, nor increases with boost, so optimistic arguments give a lower bound. */
 type SortFunction = (
   columns: SortColumns,
@@ -61,25 +58,16 @@ const SORT_FUNCTIONS: Record<RankingRequest['sort'], SortFunction> = {
 
 /** Returns exactly the first `limit` matches after the cursor. */
 export function rankDishes(matcher: DishMatcher, { sort, limit, cursor }: RankingRequest): RankedDish[] {
-  const { index, region, interpretations, findNextMatch } = matcher;
+  const { index, region, interpretations, findNextMatch, getInterpretation } = matcher;
   const { radiusKm } = region;
   const after = cursor ? decodeCursor(cursor, sortKeySchema) : { sortValue: -Infinity, id: '' };
   if (interpretations.length === 0) return [];
   const maxBoost = getTextBoost(interpretations[0]);
   const computeSortValue = SORT_FUNCTIONS[sort];
-  const results: RankedDish[] = [];
-  /** No dish with a larger sort value can enter the results. */
-  let threshold = Infinity;
-
-  function insertResult(dish: RankedDish): void {
-    if (!precedes(after, dish)) return;
-    results.splice(results.findLastIndex((result) => precedes(result, dish)) + 1, 0, dish);
-    if (results.length > limit) results.pop();
-    threshold = results[limit - 1]?.sortValue ?? Infinity;
-  }
+  const top = new TopRows(limit);
 
   function canEnterResults(columns: SortColumns, row: number, distanceKm: number, boost: number): boolean {
-    return computeSortValue(columns, row, distanceKm, radiusKm, boost) <= threshold;
+    return computeSortValue(columns, row, distanceKm, radiusKm, boost) <= top.threshold;
   }
 
   for (const { block, minDistanceKm } of listRegionBlocks(index, region)) {
@@ -88,16 +76,20 @@ export function rankDishes(matcher: DishMatcher, { sort, limit, cursor }: Rankin
     forEachMatchingPlace(matcher, block, (placeRow, firstMatchRow, dishEnd) => {
       if (!canEnterResults(places.columns, placeRow, minDistanceKm, maxBoost)) return;
       for (let row = firstMatchRow; row < dishEnd; row = findNextMatch(dishes, row + 1, dishEnd)) {
-        const interpretation = matcher.getInterpretation(dishes, row);
-        const boost = getTextBoost(interpretation);
+        const boost = getTextBoost(getInterpretation(dishes, row));
         if (!canEnterResults(dishes.columns, row, minDistanceKm, boost)) continue;
         const distanceKm = computePlaceDistanceKm(region, block, placeRow);
         if (distanceKm > radiusKm) return;
         const sortValue = computeSortValue(dishes.columns, row, distanceKm, radiusKm, boost);
-        if (sortValue > threshold || sortValue < after.sortValue) continue;
-        insertResult({ sortValue, id: readId(dishes, row), interpretation });
+        if (sortValue > top.threshold || sortValue < after.sortValue) continue;
+        if (sortValue > after.sortValue || readId(dishes, row) > after.id)
+          top.add({ sortValue, dishes, row });
       }
     });
   }
-  return results;
+  return top.rows.map(({ sortValue, dishes, row }) => ({
+    sortValue,
+    id: readId(dishes, row),
+    interpretation: getInterpretation(dishes, row),
+  }));
 }

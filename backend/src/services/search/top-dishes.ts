@@ -6,8 +6,8 @@ import { rankDishes, type RankedDish, type RankingRequest } from './ranking';
 import type { Region } from './regions';
 
 /** With this many followees, checking the best dishes is cheaper than loading every dish that they reviewed. */
-const MANY_FOLLOWEES = 1000;
-const CHECKED_PAGE_COUNT = 10;
+const MANY_FOLLOWEES = 300;
+const CHECKED_PAGE_COUNT = 50;
 
 /** Returns exactly the first matches in the region. */
 export async function findTopDishes(
@@ -25,9 +25,9 @@ export async function findTopDishes(
   if (filters.followedOnly && (await countFollowees(context, viewerId)) > MANY_FOLLOWEES) {
     const candidateLimit = request.limit * CHECKED_PAGE_COUNT;
     const candidates = await rankMatches(false, candidateLimit);
-    const followedDishes = await keepFollowedDishes(context, viewerId, candidates);
-    const isComplete = followedDishes.length >= request.limit || candidates.length < candidateLimit;
-    if (isComplete) return followedDishes.slice(0, request.limit);
+    const followedDishes = await keepFollowedDishes(context, viewerId, candidates, request.limit);
+    const isComplete = followedDishes.length === request.limit || candidates.length < candidateLimit;
+    if (isComplete) return followedDishes;
   }
   return rankMatches(filters.followedOnly, request.limit);
 }
