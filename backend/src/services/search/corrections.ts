@@ -24,7 +24,8 @@ function listSuspectWords(vocabulary: Vocabulary, { text, segments }: ParsedText
     if (vocabulary.hasDishes(token))
       return maxEditCount > 1 ? [{ word, maxEditCount: 1, isInVocabulary: true }] : [];
     const isKnownPrefix =
-      segment.prefix === word && vocabulary.listCompletions(word).some((term) => vocabulary.hasDishes(term));
+      segment.prefix === word &&
+      vocabulary.words.listCompletions(word).some((term) => vocabulary.hasDishes(term));
     return isKnownPrefix ? [] : [{ word, maxEditCount, isInVocabulary: false }];
   });
 }
@@ -33,7 +34,7 @@ function listSuspectWords(vocabulary: Vocabulary, { text, segments }: ParsedText
 function listReplacements(vocabulary: Vocabulary, suspect: SuspectWord): string[] {
   const { word, maxEditCount, isInVocabulary } = suspect;
   const stem = stemWord(word);
-  const candidates = vocabulary
+  const candidates = vocabulary.words
     .listSimilarWords(stem, maxEditCount)
     .map(({ term, spelling }) => ({
       term,
