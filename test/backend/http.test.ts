@@ -1,5 +1,8 @@
 import { Writable } from 'node:stream';
+import { registerJsonHandling } from '@platazo/backend/http/json';
+import fastify from 'fastify';
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import { useTestServer } from '../support/server';
 
 const ALLOWED_ORIGIN = 'https://web.platazo.test';
@@ -25,6 +28,25 @@ function findLogEntries(response: { headers: Headers }) {
     .map((line) => JSON.parse(line))
     .filter((entry) => entry.reqId === response.headers.get('x-request-id'));
 }
+
+describe('replies', () => {
+  function sendReply(reply: object) {
+    const app = fastify();
+    registerJsonHandling(app);
+    const response = { 200: z.object({ items: z.array(z.object({ handle: z.string() })) }) };
+    return app.get('/', { schema: { response } }, async () => reply).inject('/');
+  }
+
+  test('a field that the schema does not declare is left out', async () => {
+    const response = await sendReply({ items: [{ handle: 'ana', email: 'ana@platazo.test' }], total: 1 });
+
+    expect(response.json()).toEqual({ items: [{ handle: 'ana' }] });
+  });
+
+  test('a reply that violates its schema is not sent', async () => {
+    expect((await sendReply({ items: [{ handle: null }] })).statusCode).toBe(500);
+  });
+});
 
 describe('request bodies', () => {
   test('a body over 64 KB is refused with the limit', async () => {
