@@ -15,12 +15,6 @@ export const buildPrefixTerm = (prefix: string) => `^${prefix}`;
 
 export const isWordTerm = (term: string) => /^[\p{L}\p{N}]/u.test(term);
 
-export function listPrefixes(word: string, maxLength: number): string[] {
-  return Array.from({ length: Math.min(word.length, maxLength) }, (_value, index) =>
-    word.slice(0, index + 1),
-  );
-}
-
 /** Identifies a whole name, whatever the order of its tokens. */
 export function buildNameTerm(tokens: string[]): string {
   return `=${hash('sha256', tokens.toSorted().join(' '), 'base64url').slice(0, 10)}`;

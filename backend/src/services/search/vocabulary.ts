@@ -10,17 +10,22 @@ import {
   buildNameTerms,
   buildPrefixTerm,
   isWordTerm,
-  listPrefixes,
   type TermQuery,
 } from './terms';
-import { WordList } from './word-list';
+import { MIN_COMPLETION_PREFIX_LENGTH, WordList } from './word-list';
 
 /** The searchable text of a dish. Dishes with the same text share one document. */
 type DishDocument = Pick<Row<'dishes'>, 'name' | 'cuisine' | 'diet_tags'>;
 
 const ANALYZED_NAME_CACHE_SIZE = 5000;
 /** A prefix this short has thousands of completions, so it has postings of its own. */
-const MAX_PREFIX_TERM_LENGTH = 2;
+const MAX_PREFIX_TERM_LENGTH = MIN_COMPLETION_PREFIX_LENGTH - 1;
+
+function listPrefixes(word: string, maxLength: number): string[] {
+  return Array.from({ length: Math.min(word.length, maxLength) }, (_value, index) =>
+    word.slice(0, index + 1),
+  );
+}
 
 function buildIndexedTerms(name: string): string[] {
   const terms = buildNameTerms(name);

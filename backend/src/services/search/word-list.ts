@@ -1,6 +1,5 @@
 import { appendToGroup } from './groups';
 import { LEXICON_SPELLINGS } from './lexicon-lookup';
-import { listPrefixes } from './terms';
 
 interface KnownWord {
   /** The stem. */
@@ -8,7 +7,7 @@ interface KnownWord {
   spelling: string;
 }
 
-const MAX_INDEXED_PREFIX_LENGTH = 3;
+export const MIN_COMPLETION_PREFIX_LENGTH = 3;
 
 /** Sets one bit for each letter of `word`. Letters may share a bit. */
 function buildLetterMask(word: string): number {
@@ -40,15 +39,14 @@ export class WordList {
       lexiconWord.spelling = spelling;
       return;
     }
-    for (const prefix of listPrefixes(term, MAX_INDEXED_PREFIX_LENGTH))
-      appendToGroup(this.#stemsByPrefix, prefix, term);
+    appendToGroup(this.#stemsByPrefix, term.slice(0, MIN_COMPLETION_PREFIX_LENGTH), term);
     appendToGroup(this.#wordsByLength, term.length, { term, spelling });
     appendToGroup(this.#letterMasksByLength, term.length, buildLetterMask(term));
   }
 
-  /** Returns the stems that start with `prefix`. */
+  /** Returns the stems that start with `prefix`, which must have at least MIN_COMPLETION_PREFIX_LENGTH letters. */
   listCompletions(prefix: string): string[] {
-    const stems = this.#stemsByPrefix.get(prefix.slice(0, MAX_INDEXED_PREFIX_LENGTH)) ?? [];
+    const stems = this.#stemsByPrefix.get(prefix.slice(0, MIN_COMPLETION_PREFIX_LENGTH)) ?? [];
     return stems.filter((stem) => stem.startsWith(prefix));
   }
 
