@@ -64,16 +64,19 @@ describe('filters', () => {
     },
   );
 
-  test('with many followees, followedOnly finds a dish that ranks below many pages of others', async () => {
-    const town = createTown(server);
-    const { author } = await town.addDish('Followed', { distanceKm: 4 });
-    const { dish, author: stranger } = await town.addDish('Not followed');
-    for (let index = 0; index < 101; index += 1)
-      await publishWithoutUpload(server, stranger, { dishName: `Tapa ${index}`, placeId: dish.placeId });
-    const viewer = await createFollower(author.id, 400);
+  test.each([400, 1100])(
+    'with %i followees, followedOnly finds a dish that ranks below many pages of others',
+    async (count) => {
+      const town = createTown(server);
+      const { author } = await town.addDish('Followed', { distanceKm: 4 });
+      const { dish, author: stranger } = await town.addDish('Not followed');
+      for (let index = 0; index < 101; index += 1)
+        await publishWithoutUpload(server, stranger, { dishName: `Tapa ${index}`, placeId: dish.placeId });
+      const viewer = await createFollower(author.id, count);
 
-    expect(await town.searchNames({ followedOnly: true, limit: 1 }, viewer)).toEqual(['Followed']);
-  });
+      expect(await town.searchNames({ followedOnly: true, limit: 1 }, viewer)).toEqual(['Followed']);
+    },
+  );
 
   test('with many followees, followedOnly pages through their dishes in order', async () => {
     const town = createTown(server);
