@@ -204,10 +204,11 @@ test('few cards stay mounted when the render window starts between two cards', a
   const cards = phone.getByTestId('review-card');
 
   // The first two cards are always mounted, and the window starts two screens above the viewport.
-  const firstWindowCard = await cards.nth(2).boundingBox();
-  await phone.getByTestId('feed').evaluate((feed, spaceY) => {
+  // One step in the page, because the list may unmount a card between two.
+  await phone.getByTestId('feed').evaluate((feed) => {
+    const spaceY = feed.querySelectorAll('[data-testid="review-card"]')[2].getBoundingClientRect().y - 4;
     feed.scrollTop += spaceY - feed.getBoundingClientRect().y + 2 * feed.clientHeight;
-  }, firstWindowCard.y - 4);
+  });
   await phone.page.waitForTimeout(2000);
 
   expect(await cards.count()).toBeLessThan(15);
