@@ -6,10 +6,10 @@ import path from 'node:path';
 import { REVIEWS } from '@platazo/dev/sample/reviews';
 import { sampleTranslator } from '@platazo/dev/sample/translator';
 import { getDatabaseUrl, runServerStatement } from '@platazo/dev/server/database';
-import getPort from 'get-port';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, inject, test, vi } from 'vitest';
 import { createClient, MADRID } from '../support/client';
+import { reservePort } from '../support/ports';
 import { createTestDatabase } from '../support/template-database';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..', '..');
@@ -24,7 +24,7 @@ afterAll(async () => {
 
 /** Runs what `npm run dev:api` runs, ignoring the developer's own settings. */
 async function spawnDevApi(variables: Record<string, string>) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/start-api.ts'], {
     cwd: ROOT_DIRECTORY,
     env: {
@@ -199,7 +199,7 @@ describe('with SAMPLE_DATA=none', () => {
 });
 
 test('an unreachable PostgreSQL gives one message that names DATABASE_URL', async () => {
-  const closedPort = await getPort({ host: '127.0.0.1' });
+  const closedPort = await reservePort();
 
   const { result } = await spawnDevApi({
     DATABASE_URL: `postgres://cook:secret@127.0.0.1:${closedPort}/platazo`,

@@ -4,9 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { DEFAULT_RATE_LIMITS } from '@platazo/backend/http/rate-limits';
 import { resolveBackendPath } from '@platazo/backend/paths';
-import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../support/client';
+import { reservePort } from '../support/ports';
 import {
   buildProductionServer,
   spawnProductionServer,
@@ -196,7 +196,7 @@ describe('recovery', () => {
   });
 
   test('mail being down gives a clear error, and the next request succeeds once it is back', async () => {
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = await reservePort();
     const secondServer = await startSecondServer({ SMTP_URL: `smtp://127.0.0.1:${port}` });
     const requestCode = () =>
       createClient(secondServer.url).send('POST', '/auth/code', { email: 'cook@example.test' });

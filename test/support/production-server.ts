@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { resolveBackendPath } from '@platazo/backend/paths';
-import getPort from 'get-port';
+import { reservePort } from './ports';
 
 export async function buildProductionServer(): Promise<void> {
   await promisify(execFile)(process.execPath, [resolveBackendPath('build.mjs')]);
@@ -22,7 +22,7 @@ export function spawnProductionServer(variables: Record<string, string>) {
 
 /** Resolves once the server listens on a free loopback port. */
 export async function startProductionServer(variables: Record<string, string>) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const { child, output, exitCode } = spawnProductionServer({ ...variables, PORT: String(port) });
   await new Promise<void>((resolve, reject) => {
     child.stdout.on('data', () => output.stdout.includes('Server listening') && resolve());

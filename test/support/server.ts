@@ -5,9 +5,9 @@ import path from 'node:path';
 import type { Translator } from '@platazo/backend/context';
 import { createSession } from '@platazo/backend/services/accounts/sessions';
 import { buildDevServer } from '@platazo/dev/server/dev-server';
-import getPort from 'get-port';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { createClient } from './client';
+import { reservePort } from './ports';
 import { createTestDatabase } from './template-database';
 
 const prefixingTranslator: Translator = {
@@ -18,7 +18,7 @@ const prefixingTranslator: Translator = {
 export async function startTestServer({ adapters, publicSettings, ...options }: Record<string, any> = {}) {
   const database = await createTestDatabase(inject('templateDatabaseName'));
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'platazo-photos-'));
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const { app, context, inbox } = await buildDevServer({
     databaseUrl: database.url,

@@ -4,14 +4,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildDevServer } from '@platazo/dev/server/dev-server';
-import getPort from 'get-port';
 import { createClient, MADRID } from '../../support/client';
+import { reservePort } from '../../support/ports';
 import { createTestDatabase } from '../../support/template-database';
 
 const disconnection = once(process, 'disconnect');
 const database = await createTestDatabase();
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'platazo-photos-'));
-const port = await getPort({ host: '127.0.0.1' });
+const port = await reservePort();
 const apiUrl = `http://127.0.0.1:${port}`;
 const { app, inbox } = await buildDevServer({
   databaseUrl: database.url,
