@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import cors from '@fastify/cors';
 import { LIMITS } from '@platazo/contract';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Adapters, AppContext, PublicSettings } from './context';
-import type { Connection } from './db/connection';
+import { closeConnection, type Connection } from './db/connection';
 import { ApiError } from './errors';
 import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
@@ -89,9 +88,8 @@ export async function buildServer(
   app.addHook('onClose', async () => {
     await jobRunner.stop();
     await io.of('/').adapter.close();
-    // The adapter does not await its last NOTIFY, and pool.end() abandons a query that has no client yet.
-    await setImmediate();
-    await connection.pool.end();
+    // Requests whose clients have disconnected may still be running, and so may the adapter's last NOTIFY.
+    await closeConnection(connection);
   });
   return { app, context };
 }

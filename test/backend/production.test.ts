@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { DEFAULT_RATE_LIMITS } from '@platazo/backend/http/rate-limits';
 import { resolveBackendPath } from '@platazo/backend/paths';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -45,7 +46,7 @@ const dropSecondServerConnections = () =>
   fixture.query(`select pg_terminate_backend(pid) from ${SECOND_SERVER_BACKENDS}`);
 
 /** Starts a publish that inserts its review and then waits for a lock, until `releaseLock` is called. */
-async function startBlockedPublish(server: ProductionServer) {
+async function startBlockedPublish(server: ProductionServer, signal?: AbortSignal) {
   const { dish } = await (await fixture.createMember()).publishReview();
   const author = await fixture.createMember();
   const body = await author.buildReviewBody({ id: randomUUID(), placeId: dish.placeId });
@@ -53,7 +54,7 @@ async function startBlockedPublish(server: ProductionServer) {
   onTestFinished(() => lockHolder.release(true));
   await lockHolder.query('begin; lock table dishes in share mode');
 
-  const status = createClient(server.url, author.token)
+  const status = createClient(server.url, author.token, signal)
     .send('POST', '/reviews', body)
     .then(
       (response) => response.status,
@@ -219,5 +220,20 @@ describe('recovery', () => {
     await releaseLock();
     expect(await status).toBe(200);
     expect(await exitCode).toBe(0);
+  });
+
+  test('SIGTERM lets a publish finish after its client has disconnected', async () => {
+    const secondServer = await startSecondServer();
+    const controller = new AbortController();
+    const { author, body, releaseLock } = await startBlockedPublish(secondServer, controller.signal);
+    const { events } = await connectSocket(firstServer.url, author.token);
+    controller.abort();
+    const exitCode = secondServer.stop('SIGTERM');
+    // Lets the shutdown reach its last step, which it does not announce.
+    await setTimeout(1000);
+    await releaseLock();
+    expect(await exitCode).toBe(0);
+    await expect.poll(() => events).toEqual([{ name: 'feed:new', payload: { reviewId: body.id } }]);
+    expect(secondServer.output.stdout).not.toContain('internal_error');
   });
 });

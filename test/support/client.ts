@@ -16,11 +16,12 @@ export function buildPhotoForm(content: Buffer): FormData {
 }
 
 /** An HTTP client for one user. `send` returns any reply; the other methods return the body of a 2xx or throw. */
-export function createClient(baseUrl: string, token?: string) {
+export function createClient(baseUrl: string, token?: string, signal?: AbortSignal) {
   async function send(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(new URL(path, baseUrl), {
       method,
+      signal,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Kysely, PostgresDialect, type RawBuilder, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -19,6 +20,7 @@ interface ConnectionOptions {
 const DEFAULT_POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
+const IDLE_POLL_INTERVAL_MS = 10;
 const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 5;
 
@@ -46,6 +48,16 @@ export function createConnection(
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
+}
+
+/**
+ * Ends the pool once nothing uses it. `pool.end()` alone waits for the running queries but refuses the ones that
+ * follow them, and abandons those that have no client yet.
+ */
+export async function closeConnection({ pool }: Connection): Promise<void> {
+  do await setTimeout(IDLE_POLL_INTERVAL_MS);
+  while (pool.idleCount < pool.totalCount || pool.waitingCount > 0);
+  await pool.end();
 }
 
 /** Runs `callback` in a transaction and retries on deadlock, so `callback` must have no outside effects. */
